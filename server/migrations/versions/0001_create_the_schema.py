@@ -1,0 +1,437 @@
+"""Create the schema."""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("phone", sa.Text(), nullable=True),
+        sa.Column(
+            "language",
+            sa.Enum("az", "ru", "en", name="language", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("terms_version", sa.Text(), nullable=False),
+        sa.Column("first_name", sa.Text(), nullable=True),
+        sa.Column("last_name", sa.Text(), nullable=True),
+        sa.Column("name_search_key", sa.Text(), nullable=True),
+        sa.Column("birth_date", sa.Date(), nullable=True),
+        sa.Column(
+            "doc_type",
+            sa.Enum("id_card", "passport", name="documenttype", native_enum=False, length=40),
+            nullable=True,
+        ),
+        sa.Column("doc_number", sa.Text(), nullable=True),
+        sa.Column("personal_code", sa.Text(), nullable=True),
+        sa.Column("personal_code_digest", sa.Text(), nullable=True),
+        sa.Column(
+            "kyc_status",
+            sa.Enum(
+                "none",
+                "pending",
+                "approved",
+                "rejected",
+                name="kycstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("kyc_reason", sa.Text(), nullable=True),
+        sa.Column("passcode_hash", sa.Text(), nullable=True),
+        sa.Column("failed_passcode_count", sa.BigInteger(), nullable=False),
+        sa.Column("locked_until", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("biometric_credential_digest", sa.Text(), nullable=True),
+        sa.Column("findable", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("closed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("personal_code_digest", name=op.f("uq_users_personal_code_digest")),
+        sa.UniqueConstraint("phone", name=op.f("uq_users_phone")),
+    )
+    op.create_table(
+        "accounts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("balance_minor", sa.BigInteger(), nullable=False),
+        sa.Column("currency", sa.Text(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("closed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_accounts_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_accounts")),
+        sa.UniqueConstraint("user_id", name=op.f("uq_accounts_user_id")),
+    )
+    op.create_table(
+        "bonus_months",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("month", sa.Text(), nullable=False),
+        sa.Column("eligible_spend_minor", sa.BigInteger(), nullable=False),
+        sa.Column("cashback_minor", sa.BigInteger(), nullable=False),
+        sa.Column("gb_mb", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("accruing", "paid", name="bonusmonthstatus", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.CheckConstraint(
+            "cashback_minor BETWEEN 0 AND 10000", name=op.f("ck_bonus_months_cashback_cap")
+        ),
+        sa.CheckConstraint("gb_mb BETWEEN 0 AND 10240", name=op.f("ck_bonus_months_data_cap")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_bonus_months_user_id")),
+        sa.PrimaryKeyConstraint("user_id", "month", name=op.f("pk_bonus_months")),
+    )
+    op.create_table(
+        "cards",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("masked_pan", sa.Text(), nullable=False),
+        sa.Column("processor_token", sa.Text(), nullable=False),
+        sa.Column("expiry", sa.Text(), nullable=False),
+        sa.Column("holder_name", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("active", "frozen", "closed", name="cardstatus", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("wallet_added", sa.Boolean(), nullable=False),
+        sa.Column("online_enabled", sa.Boolean(), nullable=False),
+        sa.Column("contactless_enabled", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_cards_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_cards")),
+        sa.UniqueConstraint("processor_token", name=op.f("uq_cards_processor_token")),
+        sa.UniqueConstraint("user_id", name=op.f("uq_cards_user_id")),
+    )
+    op.create_table(
+        "notifications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("kind", sa.Text(), nullable=False),
+        sa.Column(
+            "tone",
+            sa.Enum("info", "success", "warning", name="tone", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column(
+            "texts", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False
+        ),
+        sa.Column(
+            "target",
+            sa.Enum(
+                "bonuses",
+                "card",
+                "payee",
+                "profile",
+                "ticket",
+                "transaction",
+                "verification",
+                name="target",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("target_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_notifications_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+    )
+    op.create_index(
+        op.f("ix_notifications_user_id"),
+        "notifications",
+        ["user_id"],
+        unique=False,
+        postgresql_where="read_at IS NULL",
+    )
+    op.create_index(
+        op.f("ix_notifications_user_id_created_at_id"),
+        "notifications",
+        ["user_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("is_trusted", sa.Boolean(), nullable=False),
+        sa.Column("unlocked_until", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("socket_id", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "revocation_reason",
+            sa.Enum(
+                "account_closed",
+                "passcode_reset",
+                "phone_changed",
+                "signed_in_elsewhere",
+                "signed_out",
+                "too_many_attempts",
+                name="revocationreason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_sessions_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sessions")),
+    )
+    op.create_index(op.f("ix_sessions_user_id"), "sessions", ["user_id"], unique=False)
+    op.create_table(
+        "transactions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "topup_card",
+                "topup_terminal",
+                "p2p_out",
+                "p2p_in",
+                "card_transfer",
+                "bill",
+                "mobile",
+                "purchase",
+                "refund",
+                "cashback",
+                name="transactiontype",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "completed",
+                "failed",
+                "reversed",
+                name="transactionstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("amount_minor", sa.BigInteger(), nullable=False),
+        sa.Column("fee_minor", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "merchant_category",
+            sa.Enum(
+                "supermarket",
+                "pharmacy",
+                "fuel",
+                "auto_parts",
+                "mobile",
+                "utility",
+                "taxi",
+                "restaurant",
+                "parking",
+                "clothing",
+                "cinema",
+                "other_local",
+                "other",
+                name="merchantcategory",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("counterparty", sa.Text(), nullable=False),
+        sa.Column("destination", sa.Text(), nullable=True),
+        sa.Column("note", sa.Text(), nullable=True),
+        sa.Column("search_key", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("completed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("failure_reason", sa.Text(), nullable=True),
+        sa.Column("idempotency_key", sa.Uuid(), nullable=True),
+        sa.Column(
+            "refusal", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column("provider_reference", sa.Text(), nullable=True),
+        sa.Column("staff_alerted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("original_id", sa.Uuid(), nullable=True),
+        sa.Column("counterparty_user_id", sa.Uuid(), nullable=True),
+        sa.Column("biller_id", sa.Text(), nullable=True),
+        sa.Column("biller_category", sa.Text(), nullable=True),
+        sa.Column("partner_id", sa.Uuid(), nullable=True),
+        sa.Column("saved_card_id", sa.Uuid(), nullable=True),
+        sa.Column("eligible_spend_minor", sa.BigInteger(), nullable=False),
+        sa.Column("cashback_minor", sa.BigInteger(), nullable=False),
+        sa.Column("gb_earned_mb", sa.BigInteger(), nullable=False),
+        sa.Column("cashback_rate_bp", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "cashback_reason",
+            sa.Enum(
+                "cap_reached",
+                "excluded",
+                "foreign",
+                "online",
+                "refunded",
+                name="cashbackreason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("bonus_month", sa.Text(), nullable=True),
+        sa.Column("cashback_debited_minor", sa.BigInteger(), nullable=False),
+        sa.CheckConstraint(
+            "amount_minor > 0 AND fee_minor >= 0", name=op.f("ck_transactions_positive_amount")
+        ),
+        sa.ForeignKeyConstraint(
+            ["counterparty_user_id"],
+            ["users.id"],
+            name=op.f("fk_transactions_counterparty_user_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["original_id"], ["transactions.id"], name=op.f("fk_transactions_original_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_transactions_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_transactions")),
+    )
+    op.create_index(
+        op.f("ix_transactions_original_id"),
+        "transactions",
+        ["original_id"],
+        unique=False,
+        postgresql_where="original_id IS NOT NULL",
+    )
+    op.create_index(
+        op.f("ix_transactions_type_created_at"),
+        "transactions",
+        ["type", "created_at"],
+        unique=False,
+        postgresql_where="status = 'pending'",
+    )
+    op.create_index(
+        op.f("ix_transactions_type_provider_reference"),
+        "transactions",
+        ["type", "provider_reference"],
+        unique=True,
+        postgresql_where="provider_reference IS NOT NULL",
+    )
+    op.create_index(
+        op.f("ix_transactions_user_id_bonus_month"),
+        "transactions",
+        ["user_id", "bonus_month"],
+        unique=False,
+        postgresql_where="bonus_month IS NOT NULL",
+    )
+    op.create_index(
+        op.f("ix_transactions_user_id_created_at_id"),
+        "transactions",
+        ["user_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_transactions_user_id_idempotency_key"),
+        "transactions",
+        ["user_id", "idempotency_key"],
+        unique=True,
+        postgresql_where="idempotency_key IS NOT NULL",
+    )
+    op.create_table(
+        "ledger_entries",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("posting_id", sa.Uuid(), nullable=False),
+        sa.Column("transaction_id", sa.Uuid(), nullable=False),
+        sa.Column("account_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "system_account",
+            sa.Enum(
+                "acquirer",
+                "billers",
+                "card_payouts",
+                "cashback",
+                "fees",
+                "processor",
+                "suspense",
+                "terminals",
+                name="systemaccount",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("amount_minor", sa.BigInteger(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "(account_id IS NULL) <> (system_account IS NULL)",
+            name=op.f("ck_ledger_entries_one_account"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["account_id"], ["accounts.id"], name=op.f("fk_ledger_entries_account_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["transaction_id"], ["transactions.id"], name=op.f("fk_ledger_entries_transaction_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_ledger_entries")),
+    )
+    op.create_index(
+        op.f("ix_ledger_entries_account_id_created_at"),
+        "ledger_entries",
+        ["account_id", "created_at"],
+        unique=False,
+        postgresql_where="account_id IS NOT NULL",
+    )
+    op.create_index(
+        op.f("ix_ledger_entries_transaction_id"), "ledger_entries", ["transaction_id"], unique=False
+    )
+
+
+def downgrade() -> None:
+    op.drop_index(op.f("ix_ledger_entries_transaction_id"), table_name="ledger_entries")
+    op.drop_index(
+        op.f("ix_ledger_entries_account_id_created_at"),
+        table_name="ledger_entries",
+        postgresql_where="account_id IS NOT NULL",
+    )
+    op.drop_table("ledger_entries")
+    op.drop_index(
+        op.f("ix_transactions_user_id_idempotency_key"),
+        table_name="transactions",
+        postgresql_where="idempotency_key IS NOT NULL",
+    )
+    op.drop_index(op.f("ix_transactions_user_id_created_at_id"), table_name="transactions")
+    op.drop_index(
+        op.f("ix_transactions_user_id_bonus_month"),
+        table_name="transactions",
+        postgresql_where="bonus_month IS NOT NULL",
+    )
+    op.drop_index(
+        op.f("ix_transactions_type_provider_reference"),
+        table_name="transactions",
+        postgresql_where="provider_reference IS NOT NULL",
+    )
+    op.drop_index(
+        op.f("ix_transactions_type_created_at"),
+        table_name="transactions",
+        postgresql_where="status = 'pending'",
+    )
+    op.drop_index(
+        op.f("ix_transactions_original_id"),
+        table_name="transactions",
+        postgresql_where="original_id IS NOT NULL",
+    )
+    op.drop_table("transactions")
+    op.drop_index(op.f("ix_sessions_user_id"), table_name="sessions")
+    op.drop_table("sessions")
+    op.drop_index(op.f("ix_notifications_user_id_created_at_id"), table_name="notifications")
+    op.drop_index(
+        op.f("ix_notifications_user_id"),
+        table_name="notifications",
+        postgresql_where="read_at IS NULL",
+    )
+    op.drop_table("notifications")
+    op.drop_table("cards")
+    op.drop_table("bonus_months")
+    op.drop_table("accounts")
+    op.drop_table("users")

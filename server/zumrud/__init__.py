@@ -1,0 +1,1 @@
+"""The Zumrud API, its background jobs and the support console."""

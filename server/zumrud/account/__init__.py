@@ -1,0 +1,1 @@
+"""The account summary that the Home screen shows."""

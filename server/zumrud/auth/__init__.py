@@ -1,0 +1,1 @@
+"""SMS sign-in, the passcode, biometric credentials and payment approval."""

@@ -1,0 +1,102 @@
+"""Checks the passcode or biometric credential that a request carries."""
+
+import hmac
+import math
+from dataclasses import dataclass, field
+from datetime import timedelta
+from typing import NoReturn
+
+from zumrud.auth.errors import (
+    InvalidBiometricCredentialError,
+    PasscodeLockedError,
+    RecoveryRequiredError,
+    WrongPasscodeError,
+)
+from zumrud.auth.passcodes import matches_passcode_hash
+from zumrud.clock import get_current_time
+from zumrud.crypto import calculate_digest
+from zumrud.database import db
+from zumrud.sessions.errors import UnauthenticatedError
+from zumrud.sessions.models import RevocationReason, UserSession
+from zumrud.sessions.service import revoke_session
+from zumrud.users.models import User
+from zumrud.users.service import lock_user
+
+LOCKOUT_ATTEMPT_COUNT = 5
+SIGN_OUT_ATTEMPT_COUNT = 10
+RECOVERY_ATTEMPT_COUNT = 15
+LOCKOUT_DURATION = timedelta(minutes=15)
+
+
+@dataclass(frozen=True)
+class Approval:
+    """Exactly one of the two is set."""
+
+    passcode: str | None = field(default=None, repr=False)
+    biometric_credential: str | None = field(default=None, repr=False)
+
+
+def verify_approval(session: UserSession, approval: Approval) -> None:
+    """Raise unless `approval` is right. A passcode check commits, so call this first."""
+    if approval.passcode is not None:
+        verify_passcode(session, approval.passcode)
+    else:
+        verify_biometric_credential(session, approval.biometric_credential or "")
+
+
+def verify_biometric_credential(session: UserSession, credential: str) -> None:
+    check_attempt_allowed(session.user)
+    expected_digest = session.user.biometric_credential_digest or ""
+    is_match = hmac.compare_digest(calculate_digest(credential), expected_digest)
+    if not (session.is_trusted and is_match):
+        raise InvalidBiometricCredentialError
+
+
+def verify_passcode(session: UserSession, passcode: str) -> None:
+    # The user's lock serializes parallel guesses. The account is not locked during the hash.
+    user = lock_user(session.user_id)
+    db.session.refresh(session, ["revocation_reason"])
+    if session.revocation_reason:
+        raise UnauthenticatedError(reason=session.revocation_reason)
+    check_attempt_allowed(user)
+    if user.passcode_hash is None or not matches_passcode_hash(passcode, user.passcode_hash):
+        reject_wrong_passcode(session)
+    user.failed_passcode_count = 0
+    db.session.commit()
+
+
+def get_lockout_seconds(user: User) -> int:
+    if user.locked_until is None:
+        return 0
+    return max(0, math.ceil((user.locked_until - get_current_time()).total_seconds()))
+
+
+def requires_recovery(user: User) -> bool:
+    return user.failed_passcode_count >= RECOVERY_ATTEMPT_COUNT
+
+
+def check_attempt_allowed(user: User) -> None:
+    if requires_recovery(user):
+        raise RecoveryRequiredError
+    if lockout_seconds := get_lockout_seconds(user):
+        raise PasscodeLockedError(retry_after_seconds=lockout_seconds)
+
+
+def reject_wrong_passcode(session: UserSession) -> NoReturn:
+    """Count the attempt, apply its consequence and commit, then raise."""
+    user = session.user
+    user.failed_passcode_count += 1
+    if user.failed_passcode_count % LOCKOUT_ATTEMPT_COUNT == 0:
+        session.unlocked_until = None
+    if user.failed_passcode_count == LOCKOUT_ATTEMPT_COUNT:
+        user.locked_until = get_current_time() + LOCKOUT_DURATION
+    if user.failed_passcode_count == SIGN_OUT_ATTEMPT_COUNT:
+        user.biometric_credential_digest = None
+        revoke_session(session, RevocationReason.TOO_MANY_ATTEMPTS)
+    db.session.commit()
+
+    if session.revocation_reason:
+        raise UnauthenticatedError(reason=session.revocation_reason)
+    check_attempt_allowed(user)
+    attempts_left = LOCKOUT_ATTEMPT_COUNT - user.failed_passcode_count % LOCKOUT_ATTEMPT_COUNT
+    raise WrongPasscodeError(attempts_left=attempts_left)

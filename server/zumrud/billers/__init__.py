@@ -1,0 +1,1 @@
+"""The biller catalog and amount-due lookups."""

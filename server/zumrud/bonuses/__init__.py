@@ -1,0 +1,1 @@
+"""Cashback and bonus data: rates, accrual and the monthly payout."""

@@ -1,0 +1,1 @@
+"""The user's Zumrud card: issuing, controls and the phone wallet."""

@@ -1,0 +1,1 @@
+"""What every outgoing payment shares: its checks, its postings and its provider outcome."""

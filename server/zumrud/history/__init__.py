@@ -1,0 +1,1 @@
+"""Reading transactions: the list, the detail, monthly totals and statements."""

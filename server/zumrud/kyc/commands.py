@@ -1,0 +1,3 @@
+from flask.cli import AppGroup
+
+commands = AppGroup("kyc", help="Manage identity verification.")

@@ -1,0 +1,108 @@
+"""Account locks and postings. The statements are module-level Core because every payment runs them.
+
+A user's account lock also guards their card status, transactions and bonus months.
+"""
+
+from dataclasses import dataclass
+from uuid import UUID, uuid4
+
+from sqlalchemy import bindparam, insert, select, update
+
+from zumrud.clock import get_current_time
+from zumrud.database import db
+from zumrud.ledger.models import Account, LedgerEntry, SystemAccount
+
+accounts = Account.metadata.tables[Account.__tablename__]
+
+LOCK_ACCOUNTS = (
+    select(accounts.c.id, accounts.c.user_id, accounts.c.balance_minor, accounts.c.closed_at)
+    .where(accounts.c.user_id.in_(bindparam("user_ids", expanding=True)))
+    .order_by(accounts.c.id)
+    .with_for_update(key_share=True)
+)
+INSERT_ENTRIES = insert(LedgerEntry.metadata.tables[LedgerEntry.__tablename__])
+UPDATE_BALANCE = (
+    update(accounts)
+    .where(accounts.c.id == bindparam("account_id"))
+    .values(
+        balance_minor=accounts.c.balance_minor + bindparam("amount_minor"),
+        updated_at=bindparam("created_at"),
+    )
+)
+
+
+@dataclass
+class LockedAccount:
+    """An account whose row stays locked until the database transaction ends."""
+
+    id: UUID
+    user_id: UUID
+    balance_minor: int
+    is_closed: bool
+
+
+@dataclass(frozen=True)
+class Entry:
+    transaction_id: UUID
+    account: LockedAccount | SystemAccount
+    amount_minor: int
+
+
+def open_account(user_id: UUID) -> None:
+    db.session.add(Account(user_id=user_id))
+
+
+def get_account(user_id: UUID) -> Account:
+    query = select(Account).filter_by(user_id=user_id).execution_options(populate_existing=True)
+    return db.session.scalars(query).one()
+
+
+def lock_accounts(*user_ids: UUID) -> list[LockedAccount]:
+    """Lock the users' accounts in id order, and return them in the order of `user_ids`."""
+    account_by_user_id = {
+        row.user_id: LockedAccount(row.id, row.user_id, row.balance_minor, bool(row.closed_at))
+        for row in db.session.execute(LOCK_ACCOUNTS, {"user_ids": user_ids})
+    }
+    return [account_by_user_id[user_id] for user_id in user_ids]
+
+
+def lock_account(user_id: UUID) -> LockedAccount:
+    return lock_accounts(user_id)[0]
+
+
+def close_account(account: LockedAccount) -> None:
+    statement = update(Account).filter_by(id=account.id).values(closed_at=get_current_time())
+    db.session.execute(statement)
+    account.is_closed = True
+
+
+def post_entries(*entries: Entry) -> None:
+    """Write one posting and update the balances. Entries with a zero amount are left out."""
+    total_minor = sum(entry.amount_minor for entry in entries)
+    if total_minor != 0:
+        raise ValueError(f"entries must sum to 0, but sum to {total_minor}")
+    nonzero_entries = [entry for entry in entries if entry.amount_minor != 0]
+    if not nonzero_entries:
+        return
+
+    posting = {"posting_id": uuid4(), "created_at": get_current_time()}
+    rows = [posting | build_entry_row(entry) for entry in nonzero_entries]
+    # The entries reference transactions that may not be inserted yet.
+    db.session.flush()
+    db.session.execute(INSERT_ENTRIES, rows)
+    if user_rows := [row for row in rows if row["account_id"]]:
+        db.session.execute(UPDATE_BALANCE, user_rows)
+
+    for entry in nonzero_entries:
+        if isinstance(entry.account, LockedAccount):
+            entry.account.balance_minor += entry.amount_minor
+
+
+def build_entry_row(entry: Entry) -> dict[str, object]:
+    account = entry.account
+    return {
+        "transaction_id": entry.transaction_id,
+        "account_id": account.id if isinstance(account, LockedAccount) else None,
+        "system_account": account if isinstance(account, SystemAccount) else None,
+        "amount_minor": entry.amount_minor,
+    }

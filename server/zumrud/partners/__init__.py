@@ -1,0 +1,1 @@
+"""Partner merchants and their branches."""

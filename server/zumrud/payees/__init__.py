@@ -1,0 +1,1 @@
+"""Saved bills and numbers, and their monthly autopay."""

@@ -1,0 +1,1 @@
+"""Bill payments and mobile top-ups."""

@@ -1,0 +1,1 @@
+"""Card purchases, as the processor reports them."""

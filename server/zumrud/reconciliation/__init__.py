@@ -1,0 +1,1 @@
+"""Checks that balances, entries, transactions and bonuses agree."""

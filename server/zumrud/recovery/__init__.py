@@ -1,0 +1,1 @@
+"""Resetting a forgotten passcode with a selfie."""

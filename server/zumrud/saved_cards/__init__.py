@@ -1,0 +1,1 @@
+"""Other banks' cards that a user has saved."""

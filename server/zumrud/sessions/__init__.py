@@ -1,0 +1,1 @@
+"""Sessions, and the blueprint class that authenticates every API route."""

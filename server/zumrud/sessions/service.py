@@ -1,0 +1,93 @@
+"""Creating, checking and revoking sessions."""
+
+from datetime import timedelta
+from uuid import UUID
+
+from flask_jwt_extended import create_access_token, decode_token
+from flask_jwt_extended.exceptions import JWTExtendedException
+from jwt import PyJWTError
+from sqlalchemy import select
+
+from zumrud.clock import get_current_time
+from zumrud.database import db, run_after_commit
+from zumrud.extensions import socketio
+from zumrud.sessions.errors import UnauthenticatedError
+from zumrud.sessions.models import IDLE_TIMEOUT, RevocationReason, UserSession
+from zumrud.users.models import User
+
+# Most requests skip the write, because the deadline moved less than this long ago.
+IDLE_DEADLINE_RESOLUTION = timedelta(seconds=30)
+
+
+def create_session(user: User) -> UserSession:
+    session = UserSession(user=user)
+    db.session.add(session)
+    db.session.flush()
+    return session
+
+
+def create_session_token(session: UserSession) -> str:
+    token: str = create_access_token(identity=str(session.id))
+    return token
+
+
+def authenticate_token(token: str) -> UserSession:
+    try:
+        session_id = decode_token(token)["sub"]
+    except (PyJWTError, JWTExtendedException, UnicodeError) as error:
+        raise UnauthenticatedError from error
+    session = db.session.get(UserSession, UUID(session_id))
+    if session is None:
+        raise UnauthenticatedError
+    if session.revocation_reason:
+        raise UnauthenticatedError(reason=session.revocation_reason)
+    return session
+
+
+def mark_unlocked(session: UserSession) -> None:
+    session.is_trusted = True
+    session.unlocked_until = get_current_time() + IDLE_TIMEOUT
+
+
+def extend_idle_deadline(session: UserSession) -> None:
+    deadline = get_current_time() + IDLE_TIMEOUT
+    if session.unlocked_until and deadline - session.unlocked_until > IDLE_DEADLINE_RESOLUTION:
+        session.unlocked_until = deadline
+        db.session.commit()
+
+
+def disconnect_socket(socket_id: str) -> None:
+    socketio.server.disconnect(socket_id, namespace="/")  # type: ignore[attr-defined]
+
+
+def attach_socket(session: UserSession, socket_id: str) -> None:
+    """Record the session's only socket, so that revocation can disconnect it from any process."""
+    db.session.refresh(session, with_for_update={"key_share": True, "of": UserSession})
+    if session.revocation_reason:
+        raise UnauthenticatedError(reason=session.revocation_reason)
+    if session.socket_id:
+        run_after_commit(disconnect_socket, session.socket_id)
+    session.socket_id = socket_id
+    db.session.commit()
+
+
+def revoke_session(session: UserSession, reason: RevocationReason) -> None:
+    session.revocation_reason = reason
+    # The flush locks the row, so the reload sees a socket that connected a moment ago.
+    db.session.flush()
+    db.session.refresh(session, ["socket_id"])
+    if session.socket_id:
+        run_after_commit(disconnect_socket, session.socket_id)
+
+
+def revoke_user_sessions(
+    user_id: UUID, reason: RevocationReason, *, excluded_session: UserSession | None = None
+) -> None:
+    for session in list_active_sessions(user_id):
+        if session is not excluded_session:
+            revoke_session(session, reason)
+
+
+def list_active_sessions(user_id: UUID) -> list[UserSession]:
+    query = select(UserSession).filter_by(user_id=user_id, revocation_reason=None)
+    return list(db.session.scalars(query))

@@ -1,0 +1,1 @@
+"""Cash terminals and cash top-ups."""

@@ -1,0 +1,1 @@
+"""Topping up the balance from a bank card."""

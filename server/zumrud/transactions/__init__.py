@@ -1,0 +1,1 @@
+"""A user's transactions, their idempotency keys and their status changes."""

@@ -1,0 +1,112 @@
+"""Helpers for payment use cases. Callers hold the user's account lock."""
+
+from collections.abc import Iterable, Iterator
+from contextlib import contextmanager
+from uuid import UUID
+
+from sqlalchemy import func, select
+
+from zumrud.clock import get_current_time, get_day_start
+from zumrud.database import db
+from zumrud.events import Topic, publish_change
+from zumrud.ledger.models import SystemAccount
+from zumrud.ledger.service import Entry, LockedAccount, lock_account, post_entries
+from zumrud.transactions.errors import (
+    IdempotencyKeyReusedError,
+    PaymentRefusedError,
+    StoredRefusalError,
+)
+from zumrud.transactions.models import Transaction, TransactionStatus, TransactionType
+
+NEXT_STATUSES = {
+    TransactionStatus.PENDING: {TransactionStatus.COMPLETED, TransactionStatus.FAILED},
+    TransactionStatus.COMPLETED: {TransactionStatus.REVERSED},
+}
+
+
+def find_by_idempotency_key(user_id: UUID, idempotency_key: UUID | None) -> Transaction | None:
+    query = select(Transaction).filter_by(user_id=user_id, idempotency_key=idempotency_key)
+    return db.session.scalar(query.execution_options(populate_existing=True))
+
+
+def find_first_attempt(draft: Transaction) -> Transaction | None:
+    """Return the transaction that an earlier request created under the key of unsaved `draft`.
+
+    Raise if that request was a different payment, or was refused.
+    """
+    first_attempt = find_by_idempotency_key(draft.user_id, draft.idempotency_key)
+    if first_attempt is None:
+        return None
+    if get_request_identity(first_attempt) != get_request_identity(draft):
+        raise IdempotencyKeyReusedError
+    if first_attempt.refusal:
+        raise StoredRefusalError(first_attempt.refusal)
+    return first_attempt
+
+
+def get_request_identity(transaction: Transaction) -> tuple[object, ...]:
+    return (
+        transaction.type,
+        transaction.amount_minor,
+        transaction.destination,
+        transaction.biller_id,
+    )
+
+
+@contextmanager
+def commit_refusal(draft: Transaction) -> Iterator[None]:
+    """If the block refuses the payment, commit `draft` as failed and raise the refusal."""
+    try:
+        yield
+    except PaymentRefusedError as error:
+        draft.refusal = error.to_body()
+        change_status(draft, TransactionStatus.FAILED, reason=error.code)
+        db.session.commit()
+        raise
+
+
+def lock_transaction(transaction: Transaction) -> LockedAccount:
+    """Lock the owner's account and reload `transaction`, whose status may have changed."""
+    account = lock_account(transaction.user_id)
+    db.session.refresh(transaction)
+    return account
+
+
+def save_transaction(transaction: Transaction) -> None:
+    """Add `transaction` to the session, and tell the owner's app after the commit."""
+    db.session.add(transaction)
+    publish_change(transaction.user_id, Topic.ACCOUNT, Topic.TRANSACTIONS)
+
+
+def change_status(
+    transaction: Transaction, status: TransactionStatus, *, reason: str | None = None
+) -> None:
+    if status not in NEXT_STATUSES.get(transaction.status, set()):
+        raise ValueError(f"transaction {transaction.id} is {transaction.status}; got {status}")
+    transaction.status = status
+    transaction.failure_reason = reason
+    if status == TransactionStatus.COMPLETED:
+        transaction.completed_at = get_current_time()
+    save_transaction(transaction)
+
+
+def complete_credit(
+    account: LockedAccount, transaction: Transaction, source: SystemAccount
+) -> None:
+    """Complete a new or pending `transaction`, and credit its amount from `source`."""
+    change_status(transaction, TransactionStatus.COMPLETED)
+    post_entries(
+        Entry(transaction.id, account, transaction.amount_minor),
+        Entry(transaction.id, source, -transaction.amount_minor),
+    )
+
+
+def sum_amounts_today(user_id: UUID, types: Iterable[TransactionType]) -> int:
+    """Sum the pending and completed transactions of `types` since midnight, without fees."""
+    query = select(func.coalesce(func.sum(Transaction.amount_minor), 0)).where(
+        Transaction.user_id == user_id,
+        Transaction.created_at >= get_day_start(get_current_time()),
+        Transaction.type.in_(types),
+        Transaction.status.in_([TransactionStatus.PENDING, TransactionStatus.COMPLETED]),
+    )
+    return int(db.session.scalars(query).one())

@@ -1,0 +1,1 @@
+"""Transfers to users and to other banks' cards."""

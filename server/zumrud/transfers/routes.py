@@ -1,0 +1,3 @@
+from zumrud.sessions.blueprint import ApiBlueprint
+
+blueprint = ApiBlueprint("transfers", __name__)
