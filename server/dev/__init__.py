@@ -1,0 +1,1 @@
+"""Development tooling: the provider sandbox, seed data and test logins. Not deployed."""

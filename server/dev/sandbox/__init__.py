@@ -1,0 +1,1 @@
+"""One Flask application that plays every provider, with a control page."""

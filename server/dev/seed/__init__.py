@@ -1,0 +1,1 @@
+"""Sample catalogs and cardholders for development."""
