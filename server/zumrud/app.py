@@ -15,7 +15,6 @@ from zumrud.database import db
 from zumrud.errors import register_error_handlers
 from zumrud.extensions import limiter, mail, socketio
 from zumrud.jobs import create_celery
-from zumrud.json_provider import JsonProvider
 from zumrud.providers.push import PushClient
 from zumrud.request_logging import register_request_logging
 from zumrud.sessions.sockets import handle_connect
@@ -33,7 +32,6 @@ def create_app(
     socket_options: dict[str, Any],
 ) -> Flask:
     app = Flask(__name__, static_folder=None)
-    app.json = JsonProvider(app)
     app.config.update(build_config(settings))
     app.extensions.update(
         settings=settings,

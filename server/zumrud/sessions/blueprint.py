@@ -8,6 +8,7 @@ from typing import Any
 from flask import g, request
 from flask_smorest import Blueprint
 
+from zumrud.request_parsing import RequestParser
 from zumrud.sessions.errors import OnboardingIncompleteError, SessionLockedError
 from zumrud.sessions.models import SessionState, UserSession
 from zumrud.sessions.service import authenticate_token, extend_idle_deadline
@@ -53,6 +54,8 @@ def authorize_request(access: Access) -> None:
 
 
 class ApiBlueprint(Blueprint):  # type: ignore[misc]
+    ARGUMENTS_PARSER = RequestParser()
+
     def route(
         self, rule: str, *, access: Access = Access.UNLOCKED, **options: Any
     ) -> Callable[[View], View]:
