@@ -3,13 +3,19 @@
 Providers repeat and reorder deliveries, so each handler decides from stored state.
 """
 
+from collections.abc import Callable
+from functools import wraps
 from http import HTTPStatus
+from typing import Any
 
 from flask import request
 from pydantic import SecretStr
 from standardwebhooks.webhooks import Webhook, WebhookVerificationError
 
 from zumrud.errors import ApiError
+from zumrud.settings import Settings, get_settings
+
+View = Callable[..., Any]
 
 
 class InvalidWebhookError(ApiError):
@@ -18,8 +24,26 @@ class InvalidWebhookError(ApiError):
     status = HTTPStatus.UNAUTHORIZED
 
 
-def verify_webhook_signature(secret: SecretStr) -> None:
+def require_webhook_signature(
+    select_secret: Callable[[Settings], SecretStr],
+) -> Callable[[View], View]:
+    """Check the signature first. Put this decorator above the one that parses the body."""
+
+    def decorate_view(view: View) -> View:
+        @wraps(view)
+        def call_verified_view(*args: Any, **kwargs: Any) -> Any:
+            verify_signature(select_secret(get_settings()))
+            return view(*args, **kwargs)
+
+        return call_verified_view
+
+    return decorate_view
+
+
+def verify_signature(secret: SecretStr) -> None:
     try:
-        Webhook(secret.get_secret_value()).verify(request.get_data(), dict(request.headers))
+        Webhook(secret.get_secret_value()).verify(
+            request.get_data(), dict(request.headers), json_parse=False
+        )
     except (WebhookVerificationError, ValueError) as error:
         raise InvalidWebhookError from error
