@@ -10,6 +10,41 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
+        "partners",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("merchant_id", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "supermarket",
+                "pharmacy",
+                "fuel",
+                "auto_parts",
+                "mobile",
+                "utility",
+                "taxi",
+                "restaurant",
+                "parking",
+                "clothing",
+                "cinema",
+                "other_local",
+                "other",
+                name="merchantcategory",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("cashback_rate_bp", sa.BigInteger(), nullable=False),
+        sa.Column("is_active", sa.Boolean(), nullable=False),
+        sa.CheckConstraint(
+            "cashback_rate_bp BETWEEN 1 AND 10000", name=op.f("ck_partners_rate_range")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_partners")),
+        sa.UniqueConstraint("merchant_id", name=op.f("uq_partners_merchant_id")),
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("phone", sa.Text(), nullable=True),
@@ -156,6 +191,33 @@ def upgrade() -> None:
         "notifications",
         ["user_id", "created_at", "id"],
         unique=False,
+    )
+    op.create_table(
+        "partner_branches",
+        sa.Column("partner_id", sa.Uuid(), nullable=False),
+        sa.Column("district", sa.Text(), nullable=False),
+        sa.Column("address", sa.Text(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.Column("opens_minute", sa.BigInteger(), nullable=False),
+        sa.Column("closes_minute", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["partner_id"], ["partners.id"], name=op.f("fk_partner_branches_partner_id")
+        ),
+        sa.PrimaryKeyConstraint(
+            "partner_id", "district", "address", name=op.f("pk_partner_branches")
+        ),
+    )
+    op.create_table(
+        "saved_partners",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("partner_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["partner_id"], ["partners.id"], name=op.f("fk_saved_partners_partner_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_saved_partners_user_id")),
+        sa.PrimaryKeyConstraint("user_id", "partner_id", name=op.f("pk_saved_partners")),
     )
     op.create_table(
         "sessions",
@@ -424,6 +486,8 @@ def downgrade() -> None:
     op.drop_table("transactions")
     op.drop_index(op.f("ix_sessions_user_id"), table_name="sessions")
     op.drop_table("sessions")
+    op.drop_table("saved_partners")
+    op.drop_table("partner_branches")
     op.drop_index(op.f("ix_notifications_user_id_created_at_id"), table_name="notifications")
     op.drop_index(
         op.f("ix_notifications_user_id"),
@@ -435,3 +499,4 @@ def downgrade() -> None:
     op.drop_table("bonus_months")
     op.drop_table("accounts")
     op.drop_table("users")
+    op.drop_table("partners")
