@@ -139,6 +139,7 @@ def upgrade() -> None:
         sa.Column("online_enabled", sa.Boolean(), nullable=False),
         sa.Column("contactless_enabled", sa.Boolean(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("processor_closed_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_cards_user_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_cards")),
         sa.UniqueConstraint("processor_token", name=op.f("uq_cards_processor_token")),

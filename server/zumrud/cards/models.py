@@ -1,3 +1,4 @@
+from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
@@ -30,3 +31,5 @@ class Card(Model):
     online_enabled: Mapped[bool] = mapped_column(default=True)
     contactless_enabled: Mapped[bool] = mapped_column(default=True)
     created_at: Mapped[CreationTime]
+    # Null while the processor has not confirmed the closure of a closed card.
+    processor_closed_at: Mapped[datetime | None]

@@ -1,7 +1,18 @@
-from zumrud.cards import service
+from typing import Any
+
+from zumrud.auth.schemas import ApprovedRequestSchema
+from zumrud.cards import controls, service
 from zumrud.cards.models import Card
-from zumrud.cards.schemas import CardSchema
-from zumrud.sessions.blueprint import ApiBlueprint, get_current_user
+from zumrud.cards.schemas import (
+    CardDetailsSchema,
+    CardSchema,
+    CardSwitchesSchema,
+    WalletPayloadSchema,
+)
+from zumrud.providers.processor import CardDetails
+from zumrud.sessions.blueprint import ApiBlueprint, get_current_session, get_current_user
+
+NO_STORE_HEADERS = {"Cache-Control": "no-store"}
 
 blueprint = ApiBlueprint("cards", __name__)
 
@@ -11,3 +22,46 @@ blueprint = ApiBlueprint("cards", __name__)
 def issue_card() -> Card:
     """Issue the card. Safe to repeat."""
     return service.issue_card(get_current_user())
+
+
+@blueprint.patch("/card")
+@blueprint.arguments(CardSwitchesSchema)
+@blueprint.response(200, CardSchema)
+def update_card_switches(body: dict[str, Any]) -> Card:
+    return controls.update_card_switches(get_current_user(), **body)
+
+
+@blueprint.post("/card/reveal")
+@blueprint.arguments(ApprovedRequestSchema)
+@blueprint.response(200, CardDetailsSchema)
+def reveal_card(body: dict[str, Any]) -> tuple[CardDetails, dict[str, str]]:
+    return controls.reveal_card(get_current_session(), body["approval"]), NO_STORE_HEADERS
+
+
+@blueprint.post("/card/freeze")
+@blueprint.response(200, CardSchema)
+def freeze_card() -> Card:
+    return controls.freeze_card(get_current_user())
+
+
+@blueprint.post("/card/unfreeze")
+@blueprint.arguments(ApprovedRequestSchema)
+@blueprint.response(200, CardSchema)
+def unfreeze_card(body: dict[str, Any]) -> Card:
+    return controls.unfreeze_card(get_current_session(), body["approval"])
+
+
+@blueprint.post("/card/wallet/payload")
+@blueprint.arguments(ApprovedRequestSchema)
+@blueprint.response(200, WalletPayloadSchema)
+def create_wallet_payload(body: dict[str, Any]) -> tuple[dict[str, str], dict[str, str]]:
+    """Start provisioning. The app hands the payload to the phone's wallet."""
+    payload = controls.create_wallet_payload(get_current_session(), body["approval"])
+    return {"payload": payload}, NO_STORE_HEADERS
+
+
+@blueprint.put("/card/wallet")
+@blueprint.response(200, CardSchema)
+def mark_wallet_added() -> Card:
+    """Record that the phone's wallet accepted the card."""
+    return controls.mark_wallet_added(get_current_user())
