@@ -45,6 +45,19 @@ def upgrade() -> None:
         sa.UniqueConstraint("merchant_id", name=op.f("uq_partners_merchant_id")),
     )
     op.create_table(
+        "sms_codes",
+        sa.Column("id", sa.BigInteger(), nullable=False),
+        sa.Column("phone_digest", sa.Text(), nullable=False),
+        sa.Column("code_digest", sa.Text(), nullable=False),
+        sa.Column("failed_attempt_count", sa.BigInteger(), nullable=False),
+        sa.Column("is_used", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sms_codes")),
+    )
+    op.create_index(
+        op.f("ix_sms_codes_phone_digest_id"), "sms_codes", ["phone_digest", "id"], unique=False
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("phone", sa.Text(), nullable=True),
@@ -226,6 +239,7 @@ def upgrade() -> None:
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("is_trusted", sa.Boolean(), nullable=False),
         sa.Column("unlocked_until", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("sms_verified_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("socket_id", sa.Text(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column(
@@ -500,4 +514,6 @@ def downgrade() -> None:
     op.drop_table("bonus_months")
     op.drop_table("accounts")
     op.drop_table("users")
+    op.drop_index(op.f("ix_sms_codes_phone_digest_id"), table_name="sms_codes")
+    op.drop_table("sms_codes")
     op.drop_table("partners")

@@ -18,13 +18,17 @@ from zumrud.crypto import calculate_digest
 from zumrud.database import db
 from zumrud.sessions.errors import UnauthenticatedError
 from zumrud.sessions.models import RevocationReason, UserSession
-from zumrud.sessions.service import revoke_session
+from zumrud.sessions.service import lock_session_user, revoke_session
 from zumrud.users.models import User
-from zumrud.users.service import lock_user
 
 LOCKOUT_ATTEMPT_COUNT = 5
 SIGN_OUT_ATTEMPT_COUNT = 10
 RECOVERY_ATTEMPT_COUNT = 15
+PENALTY_BY_LIMIT = {
+    LOCKOUT_ATTEMPT_COUNT: "lockout",
+    SIGN_OUT_ATTEMPT_COUNT: "sign_out",
+    RECOVERY_ATTEMPT_COUNT: "recovery",
+}
 LOCKOUT_DURATION = timedelta(minutes=15)
 
 
@@ -54,10 +58,7 @@ def verify_biometric_credential(session: UserSession, credential: str) -> None:
 
 def verify_passcode(session: UserSession, passcode: str) -> None:
     # The user's lock serializes parallel guesses. The account is not locked during the hash.
-    user = lock_user(session.user_id)
-    db.session.refresh(session, ["revocation_reason"])
-    if session.revocation_reason:
-        raise UnauthenticatedError(reason=session.revocation_reason)
+    user = lock_session_user(session)
     check_attempt_allowed(user)
     if user.passcode_hash is None or not matches_passcode_hash(passcode, user.passcode_hash):
         reject_wrong_passcode(session)
@@ -83,10 +84,10 @@ def check_attempt_allowed(user: User) -> None:
 
 
 def reject_wrong_passcode(session: UserSession) -> NoReturn:
-    """Count the attempt, apply its consequence and commit, then raise."""
+    """Count the attempt, apply its penalty and commit, then raise."""
     user = session.user
     user.failed_passcode_count += 1
-    if user.failed_passcode_count % LOCKOUT_ATTEMPT_COUNT == 0:
+    if user.failed_passcode_count in PENALTY_BY_LIMIT:
         session.unlocked_until = None
     if user.failed_passcode_count == LOCKOUT_ATTEMPT_COUNT:
         user.locked_until = get_current_time() + LOCKOUT_DURATION
@@ -98,5 +99,7 @@ def reject_wrong_passcode(session: UserSession) -> NoReturn:
     if session.revocation_reason:
         raise UnauthenticatedError(reason=session.revocation_reason)
     check_attempt_allowed(user)
-    attempts_left = LOCKOUT_ATTEMPT_COUNT - user.failed_passcode_count % LOCKOUT_ATTEMPT_COUNT
-    raise WrongPasscodeError(attempts_left=attempts_left)
+    next_limit = min(limit for limit in PENALTY_BY_LIMIT if limit > user.failed_passcode_count)
+    raise WrongPasscodeError(
+        attempts_left=next_limit - user.failed_passcode_count, penalty=PENALTY_BY_LIMIT[next_limit]
+    )

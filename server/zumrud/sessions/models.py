@@ -10,6 +10,7 @@ from zumrud.database import CreationTime, Model, UuidPrimaryKey
 from zumrud.users.models import User
 
 IDLE_TIMEOUT = timedelta(minutes=15)
+SMS_VERIFICATION_LIFETIME = timedelta(minutes=30)
 
 
 class SessionState(StrEnum):
@@ -38,6 +39,7 @@ class UserSession(Model):
     is_trusted: Mapped[bool] = mapped_column(default=False)
     # Requests extend it by IDLE_TIMEOUT.
     unlocked_until: Mapped[datetime | None]
+    sms_verified_at: Mapped[datetime | None]
     socket_id: Mapped[str | None]
     created_at: Mapped[CreationTime]
     revocation_reason: Mapped[RevocationReason | None]
@@ -49,3 +51,9 @@ class UserSession(Model):
         if self.unlocked_until and self.unlocked_until > get_current_time():
             return SessionState.UNLOCKED
         return SessionState.LOCKED
+
+    @property
+    def has_recent_sms_verification(self) -> bool:
+        if self.sms_verified_at is None:
+            return False
+        return get_current_time() - self.sms_verified_at < SMS_VERIFICATION_LIFETIME

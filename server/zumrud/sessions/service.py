@@ -14,6 +14,7 @@ from zumrud.extensions import socketio
 from zumrud.sessions.errors import UnauthenticatedError
 from zumrud.sessions.models import IDLE_TIMEOUT, RevocationReason, UserSession
 from zumrud.users.models import User
+from zumrud.users.service import lock_user
 
 # Most requests skip the write, because the deadline moved less than this long ago.
 IDLE_DEADLINE_RESOLUTION = timedelta(seconds=30)
@@ -44,7 +45,18 @@ def authenticate_token(token: str) -> UserSession:
     return session
 
 
+def lock_session_user(session: UserSession) -> User:
+    """Lock and reload the session's user. Raise if the session was revoked during the wait."""
+    user = lock_user(session.user_id)
+    db.session.refresh(session, ["is_trusted", "revocation_reason", "socket_id"])
+    if session.revocation_reason:
+        raise UnauthenticatedError(reason=session.revocation_reason)
+    return user
+
+
 def mark_unlocked(session: UserSession) -> None:
+    if session.socket_id and not session.is_trusted:
+        run_after_commit(add_socket_to_room, session.socket_id, session.user_id)
     session.is_trusted = True
     session.unlocked_until = get_current_time() + IDLE_TIMEOUT
 
@@ -54,6 +66,10 @@ def extend_idle_deadline(session: UserSession) -> None:
     if session.unlocked_until and deadline - session.unlocked_until > IDLE_DEADLINE_RESOLUTION:
         session.unlocked_until = deadline
         db.session.commit()
+
+
+def add_socket_to_room(socket_id: str, room_id: UUID) -> None:
+    socketio.server.enter_room(socket_id, str(room_id), namespace="/")  # type: ignore[attr-defined]
 
 
 def disconnect_socket(socket_id: str) -> None:
