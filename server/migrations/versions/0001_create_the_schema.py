@@ -416,6 +416,126 @@ def upgrade() -> None:
         postgresql_where="idempotency_key IS NOT NULL",
     )
     op.create_table(
+        "identity_checks",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum("verification", "face_match", name="checktype", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "approved",
+                "rejected",
+                "withdrawn",
+                name="checkstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "photo_blurred",
+                "photo_glare",
+                "photo_cropped",
+                "face_not_visible",
+                "face_mismatch",
+                "details_mismatch",
+                "document_expired",
+                "declined",
+                "check_failed",
+                "personal_code_in_use",
+                "approval_withdrawn",
+                name="rejectionreason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("rejected_photos", sa.ARRAY(sa.Text()), nullable=False),
+        sa.Column("is_final", sa.Boolean(), nullable=False),
+        sa.Column("is_counted", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("decided_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("consumed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["session_id"], ["sessions.id"], name=op.f("fk_identity_checks_session_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_identity_checks_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_identity_checks")),
+    )
+    op.create_index(
+        op.f("ix_identity_checks_type_id"),
+        "identity_checks",
+        ["type", "id"],
+        unique=False,
+        postgresql_where="status = 'pending'",
+    )
+    op.create_index(
+        op.f("ix_identity_checks_user_id"), "identity_checks", ["user_id"], unique=False
+    )
+    op.create_table(
+        "identity_drafts",
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "doc_type",
+            sa.Enum("id_card", "passport", name="documenttype", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("doc_number", sa.Text(), nullable=False),
+        sa.Column("personal_code", sa.Text(), nullable=False),
+        sa.Column("first_name", sa.Text(), nullable=False),
+        sa.Column("last_name", sa.Text(), nullable=False),
+        sa.Column("birth_date", sa.Date(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["session_id"], ["sessions.id"], name=op.f("fk_identity_drafts_session_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_identity_drafts_user_id")),
+        sa.PrimaryKeyConstraint("session_id", name=op.f("pk_identity_drafts")),
+    )
+    op.create_index(
+        op.f("ix_identity_drafts_user_id"), "identity_drafts", ["user_id"], unique=False
+    )
+    op.create_table(
+        "identity_photos",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "id_front",
+                "id_back",
+                "passport",
+                "selfie",
+                "recovery_selfie",
+                name="photokind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("is_approved", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["session_id"], ["sessions.id"], name=op.f("fk_identity_photos_session_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_identity_photos_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_identity_photos")),
+        sa.UniqueConstraint("session_id", "kind", name=op.f("uq_identity_photos_session_id_kind")),
+    )
+    op.create_index(
+        op.f("ix_identity_photos_user_id"), "identity_photos", ["user_id"], unique=False
+    )
+    op.create_table(
         "ledger_entries",
         sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
         sa.Column("posting_id", sa.Uuid(), nullable=False),
@@ -472,6 +592,17 @@ def downgrade() -> None:
         postgresql_where="account_id IS NOT NULL",
     )
     op.drop_table("ledger_entries")
+    op.drop_index(op.f("ix_identity_photos_user_id"), table_name="identity_photos")
+    op.drop_table("identity_photos")
+    op.drop_index(op.f("ix_identity_drafts_user_id"), table_name="identity_drafts")
+    op.drop_table("identity_drafts")
+    op.drop_index(op.f("ix_identity_checks_user_id"), table_name="identity_checks")
+    op.drop_index(
+        op.f("ix_identity_checks_type_id"),
+        table_name="identity_checks",
+        postgresql_where="status = 'pending'",
+    )
+    op.drop_table("identity_checks")
     op.drop_index(
         op.f("ix_transactions_user_id_idempotency_key"),
         table_name="transactions",
