@@ -58,6 +58,16 @@ def upgrade() -> None:
         op.f("ix_sms_codes_phone_digest_id"), "sms_codes", ["phone_digest", "id"], unique=False
     )
     op.create_table(
+        "terminals",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("address", sa.Text(), nullable=False),
+        sa.Column("district", sa.Text(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_terminals")),
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("phone", sa.Text(), nullable=True),
@@ -582,9 +592,25 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_ledger_entries_transaction_id"), "ledger_entries", ["transaction_id"], unique=False
     )
+    op.create_table(
+        "unmatched_refunds",
+        sa.Column("transaction_id", sa.Uuid(), nullable=False),
+        sa.Column("purchase_id", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["transaction_id"],
+            ["transactions.id"],
+            name=op.f("fk_unmatched_refunds_transaction_id"),
+        ),
+        sa.PrimaryKeyConstraint("transaction_id", name=op.f("pk_unmatched_refunds")),
+    )
+    op.create_index(
+        op.f("ix_unmatched_refunds_purchase_id"), "unmatched_refunds", ["purchase_id"], unique=False
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_unmatched_refunds_purchase_id"), table_name="unmatched_refunds")
+    op.drop_table("unmatched_refunds")
     op.drop_index(op.f("ix_ledger_entries_transaction_id"), table_name="ledger_entries")
     op.drop_index(
         op.f("ix_ledger_entries_account_id_created_at"),
@@ -645,6 +671,7 @@ def downgrade() -> None:
     op.drop_table("bonus_months")
     op.drop_table("accounts")
     op.drop_table("users")
+    op.drop_table("terminals")
     op.drop_index(op.f("ix_sms_codes_phone_digest_id"), table_name="sms_codes")
     op.drop_table("sms_codes")
     op.drop_table("partners")
