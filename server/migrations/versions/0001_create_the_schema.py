@@ -10,6 +10,18 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
+        "agents",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("password_hash", sa.Text(), nullable=False),
+        sa.Column("login_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_agents")),
+        sa.UniqueConstraint("email", name=op.f("uq_agents_email")),
+        sa.UniqueConstraint("login_id", name=op.f("uq_agents_login_id")),
+    )
+    op.create_table(
         "partners",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("merchant_id", sa.Text(), nullable=False),
@@ -593,6 +605,69 @@ def upgrade() -> None:
         op.f("ix_ledger_entries_transaction_id"), "ledger_entries", ["transaction_id"], unique=False
     )
     op.create_table(
+        "support_tickets",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "session_state",
+            sa.Enum(
+                "onboarding",
+                "locked",
+                "unlocked",
+                name="sessionstate",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("idempotency_key", sa.Uuid(), nullable=False),
+        sa.Column("transaction_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "open", "answered", "closed", name="ticketstatus", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("status_changed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("preview", sa.Text(), nullable=False),
+        sa.Column(
+            "last_sender",
+            sa.Enum("user", "agent", name="sender", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("last_message_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("unread_count", sa.BigInteger(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["session_id"], ["sessions.id"], name=op.f("fk_support_tickets_session_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["transaction_id"], ["transactions.id"], name=op.f("fk_support_tickets_transaction_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_support_tickets_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_support_tickets")),
+        sa.UniqueConstraint(
+            "session_id",
+            "idempotency_key",
+            name=op.f("uq_support_tickets_session_id_idempotency_key"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_support_tickets_status_status_changed_at"),
+        "support_tickets",
+        ["status", "status_changed_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_support_tickets_user_id_last_message_at"),
+        "support_tickets",
+        ["user_id", "last_message_at"],
+        unique=False,
+    )
+    op.create_table(
         "unmatched_refunds",
         sa.Column("transaction_id", sa.Uuid(), nullable=False),
         sa.Column("purchase_id", sa.Text(), nullable=False),
@@ -606,11 +681,55 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_unmatched_refunds_purchase_id"), "unmatched_refunds", ["purchase_id"], unique=False
     )
+    op.create_table(
+        "support_messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("ticket_id", sa.Uuid(), nullable=False),
+        sa.Column("idempotency_key", sa.Uuid(), nullable=False),
+        sa.Column(
+            "sender",
+            sa.Enum("user", "agent", name="sender", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("agent_name", sa.Text(), nullable=True),
+        sa.Column(
+            "session_state",
+            sa.Enum(
+                "onboarding",
+                "locked",
+                "unlocked",
+                name="sessionstate",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["ticket_id"],
+            ["support_tickets.id"],
+            name=op.f("fk_support_messages_ticket_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_support_messages")),
+        sa.UniqueConstraint(
+            "ticket_id",
+            "idempotency_key",
+            name=op.f("uq_support_messages_ticket_id_idempotency_key"),
+        ),
+    )
 
 
 def downgrade() -> None:
+    op.drop_table("support_messages")
     op.drop_index(op.f("ix_unmatched_refunds_purchase_id"), table_name="unmatched_refunds")
     op.drop_table("unmatched_refunds")
+    op.drop_index(op.f("ix_support_tickets_user_id_last_message_at"), table_name="support_tickets")
+    op.drop_index(op.f("ix_support_tickets_status_status_changed_at"), table_name="support_tickets")
+    op.drop_table("support_tickets")
     op.drop_index(op.f("ix_ledger_entries_transaction_id"), table_name="ledger_entries")
     op.drop_index(
         op.f("ix_ledger_entries_account_id_created_at"),
@@ -675,3 +794,4 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_sms_codes_phone_digest_id"), table_name="sms_codes")
     op.drop_table("sms_codes")
     op.drop_table("partners")
+    op.drop_table("agents")
