@@ -1,11 +1,4 @@
-import pytest
-
-from tests.support.builders import build_cardholder, freeze_card
-
-
-@pytest.fixture
-def cardholder():
-    return build_cardholder(balance_minor=10_000)
+from tests.support.builders import freeze_card
 
 
 def test_purchase_clears_by_default(cardholder, sandbox):
