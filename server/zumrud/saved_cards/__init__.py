@@ -1,1 +1,1 @@
-"""Other banks' cards that a user has saved."""
+"""Other banks' cards: the one that a transaction uses, and those that a user has saved."""

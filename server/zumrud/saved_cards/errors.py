@@ -1,0 +1,6 @@
+from zumrud.errors import ApiError
+
+
+class SavedCardNotFoundError(ApiError):
+    code = "saved_card_not_found"
+    message = "saved_card_id is not a card that the user has saved for this purpose."
