@@ -245,6 +245,29 @@ def upgrade() -> None:
         ),
     )
     op.create_table(
+        "saved_cards",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "purpose",
+            sa.Enum("topup", "transfer_dest", name="cardpurpose", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("masked_pan", sa.Text(), nullable=False),
+        sa.Column("token", sa.Text(), nullable=False),
+        sa.Column("fingerprint", sa.Text(), nullable=False),
+        sa.Column("label", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_saved_cards_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_saved_cards")),
+        sa.UniqueConstraint(
+            "user_id",
+            "purpose",
+            "fingerprint",
+            name=op.f("uq_saved_cards_user_id_purpose_fingerprint"),
+        ),
+    )
+    op.create_table(
         "saved_partners",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("partner_id", sa.Uuid(), nullable=False),
@@ -668,6 +691,30 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "topup_challenges",
+        sa.Column("transaction_id", sa.Uuid(), nullable=False),
+        sa.Column("url", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["transaction_id"], ["transactions.id"], name=op.f("fk_topup_challenges_transaction_id")
+        ),
+        sa.PrimaryKeyConstraint("transaction_id", name=op.f("pk_topup_challenges")),
+    )
+    op.create_table(
+        "transaction_cards",
+        sa.Column("transaction_id", sa.Uuid(), nullable=False),
+        sa.Column("token", sa.Text(), nullable=False),
+        sa.Column("fingerprint", sa.Text(), nullable=False),
+        sa.Column("masked_pan", sa.Text(), nullable=False),
+        sa.Column("is_save_requested", sa.Boolean(), nullable=False),
+        sa.Column("label", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["transaction_id"],
+            ["transactions.id"],
+            name=op.f("fk_transaction_cards_transaction_id"),
+        ),
+        sa.PrimaryKeyConstraint("transaction_id", name=op.f("pk_transaction_cards")),
+    )
+    op.create_table(
         "unmatched_refunds",
         sa.Column("transaction_id", sa.Uuid(), nullable=False),
         sa.Column("purchase_id", sa.Text(), nullable=False),
@@ -727,6 +774,8 @@ def downgrade() -> None:
     op.drop_table("support_messages")
     op.drop_index(op.f("ix_unmatched_refunds_purchase_id"), table_name="unmatched_refunds")
     op.drop_table("unmatched_refunds")
+    op.drop_table("transaction_cards")
+    op.drop_table("topup_challenges")
     op.drop_index(op.f("ix_support_tickets_user_id_last_message_at"), table_name="support_tickets")
     op.drop_index(op.f("ix_support_tickets_status_status_changed_at"), table_name="support_tickets")
     op.drop_table("support_tickets")
@@ -778,6 +827,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_sessions_user_id"), table_name="sessions")
     op.drop_table("sessions")
     op.drop_table("saved_partners")
+    op.drop_table("saved_cards")
     op.drop_table("partner_branches")
     op.drop_index(op.f("ix_notifications_user_id_created_at_id"), table_name="notifications")
     op.drop_index(

@@ -2,7 +2,7 @@ from typing import Any
 
 from marshmallow import EXCLUDE, Schema, fields
 
-from zumrud.card_numbers import mask_card_numbers
+from zumrud.card_masking import mask_card_numbers
 from zumrud.fields import Text
 from zumrud.providers.outcome import OutcomeStatus
 from zumrud.saved_cards.models import CardPurpose

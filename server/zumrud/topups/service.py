@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlalchemy import select
 
 from zumrud.cards.errors import CardUnavailableError, KycNotApprovedError
-from zumrud.cards.service import find_card_by_number
+from zumrud.cards.service import is_own_card_number
 from zumrud.database import db
 from zumrud.errors import NotFoundError
 from zumrud.ledger.service import LockedAccount, lock_account
@@ -42,7 +42,7 @@ class Topup:
 
 def create_topup(user: User, request: TopupRequest, return_url: str) -> Transaction:
     """Charge a card. The bank sends the cardholder to `return_url` after 3-D Secure."""
-    if request.card.details and find_card_by_number(request.card.details.number):
+    if request.card.details and is_own_card_number(request.card.details.number):
         raise OwnIssuerCardError
     card = resolve_card(user.id, CardPurpose.TOPUP, request.card)
     draft = Transaction(
