@@ -114,8 +114,7 @@ def poll_pending_checks(handler: CheckHandler) -> None:
             try:
                 poll_check(handler, check)
             except ProviderUnavailableError:
-                # Each further call would wait for the same timeout.
-                return
+                continue
             except Exception:
                 db.session.rollback()
                 logger.exception("Polling check %s failed", check.id)

@@ -78,7 +78,8 @@ def approve_verification(user: User, check: IdentityCheck, result: CheckResult) 
     user.personal_code_digest = personal_code_digest
     user.kyc_status = KycStatus.APPROVED
     user.kyc_reason = None
-    db.session.get_one(UserSession, check.session_id).is_trusted = True
+    if not user.has_passcode:
+        db.session.get_one(UserSession, check.session_id).is_trusted = True
 
     photos = get_session_photos(check.session_id)
     for kind in REQUIRED_PHOTOS[draft.doc_type]:

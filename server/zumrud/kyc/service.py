@@ -21,6 +21,7 @@ from zumrud.kyc.models import REQUIRED_PHOTOS, CheckType, IdentityCheck, Identit
 from zumrud.kyc.photos import get_session_photos, replace_photo, upload_photo
 from zumrud.notifications.service import notify_user
 from zumrud.sessions.models import UserSession
+from zumrud.sessions.service import lock_session_user
 from zumrud.users.models import KycStatus, User
 from zumrud.users.service import lock_user
 
@@ -60,7 +61,7 @@ def describe_verification(session: UserSession) -> dict[str, Any]:
 
 
 def save_details(session: UserSession, details: dict[str, Any]) -> None:
-    user = lock_user(session.user_id)
+    user = lock_session_user(session)
     check_draft_editable(user)
     if user.personal_code_digest not in (None, calculate_digest(details["personal_code"])):
         raise PersonalCodeChangedError
@@ -78,7 +79,7 @@ def save_photo(session: UserSession, kind: PhotoKind, data: bytes) -> None:
         raise PhotoNotRequiredError
 
     with upload_photo(session, kind, data) as photo:
-        check_draft_editable(lock_user(session.user_id))
+        check_draft_editable(lock_session_user(session))
         get_draft(session).updated_at = get_current_time()
         replace_photo(photo)
         db.session.commit()
@@ -86,7 +87,7 @@ def save_photo(session: UserSession, kind: PhotoKind, data: bytes) -> None:
 
 def submit_verification(session: UserSession) -> None:
     """Send the draft to the provider. A repeated call starts no second check."""
-    user = lock_user(session.user_id)
+    user = lock_session_user(session)
     if user.kyc_status in SUBMITTED_STATUSES:
         db.session.commit()
         return

@@ -1,0 +1,1 @@
+from tests.support.kyc import s3_server  # noqa: F401
