@@ -51,18 +51,7 @@ def grant_bonuses(transaction: Transaction) -> None:
     if not transaction.cashback_rate_bp:
         return
     bonus_month = get_current_bonus_month(transaction.user_id)
-    earning = calculate_earning(bonus_month, transaction.amount_minor, transaction.cashback_rate_bp)
-
-    transaction.bonus_month = bonus_month.month
-    transaction.eligible_spend_minor = transaction.amount_minor
-    transaction.cashback_minor = earning.cashback_minor
-    transaction.gb_earned_mb = earning.gb_earned_mb
-    if earning.is_cashback_capped:
-        transaction.cashback_reason = CashbackReason.CAP_REACHED
-
-    bonus_month.eligible_spend_minor += transaction.amount_minor
-    bonus_month.cashback_minor += earning.cashback_minor
-    bonus_month.gb_mb += earning.gb_earned_mb
+    add_payment(bonus_month, transaction)
     db.session.add(bonus_month)
     publish_change(transaction.user_id, Topic.BONUSES)
 
@@ -75,6 +64,28 @@ def revoke_bonuses(transaction: Transaction, returned_minor: int) -> int:
     if transaction.bonus_month is None:
         return 0
     bonus_month = get_bonus_month(transaction.user_id, transaction.bonus_month)
+    revoked_minor = remove_spend(bonus_month, transaction, returned_minor)
+    publish_change(transaction.user_id, Topic.BONUSES)
+    return revoked_minor if bonus_month.status == BonusMonthStatus.PAID else 0
+
+
+def add_payment(bonus_month: BonusMonth, transaction: Transaction) -> None:
+    earning = calculate_earning(bonus_month, transaction.amount_minor, transaction.cashback_rate_bp)
+
+    transaction.bonus_month = bonus_month.month
+    transaction.eligible_spend_minor = transaction.amount_minor
+    transaction.cashback_minor = earning.cashback_minor
+    transaction.gb_earned_mb = earning.gb_earned_mb
+    if earning.is_cashback_capped:
+        transaction.cashback_reason = CashbackReason.CAP_REACHED
+
+    bonus_month.eligible_spend_minor += transaction.amount_minor
+    bonus_month.cashback_minor += earning.cashback_minor
+    bonus_month.gb_mb += earning.gb_earned_mb
+
+
+def remove_spend(bonus_month: BonusMonth, transaction: Transaction, returned_minor: int) -> int:
+    """Lower the payment's and the month's totals, and return the cashback taken back."""
     returned_spend_minor = min(returned_minor, transaction.eligible_spend_minor)
     transaction.eligible_spend_minor -= returned_spend_minor
     bonus_month.eligible_spend_minor -= returned_spend_minor
@@ -87,13 +98,11 @@ def revoke_bonuses(transaction: Transaction, returned_minor: int) -> int:
     bonus_month.cashback_minor -= revoked_minor
     if revoked_minor:
         transaction.cashback_reason = CashbackReason.REFUNDED
-    publish_change(transaction.user_id, Topic.BONUSES)
 
-    if bonus_month.status == BonusMonthStatus.PAID:
-        return revoked_minor
-    revoked_mb = bonus_month.gb_mb - calculate_data_mb(bonus_month.eligible_spend_minor)
-    bonus_month.gb_mb -= revoked_mb
-    transaction.gb_earned_mb = (
-        max(0, transaction.gb_earned_mb - revoked_mb) if transaction.eligible_spend_minor else 0
-    )
-    return 0
+    # An operator cannot take delivered data back.
+    if bonus_month.status != BonusMonthStatus.PAID:
+        revoked_mb = bonus_month.gb_mb - calculate_data_mb(bonus_month.eligible_spend_minor)
+        bonus_month.gb_mb -= revoked_mb
+        kept_mb = max(0, transaction.gb_earned_mb - revoked_mb)
+        transaction.gb_earned_mb = kept_mb if transaction.eligible_spend_minor else 0
+    return revoked_minor

@@ -1,8 +1,10 @@
+from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
+from zumrud.clock import get_current_time
 from zumrud.database import CreationTime, Model, UuidPrimaryKey
 from zumrud.transactions.models import MerchantCategory
 
@@ -19,6 +21,8 @@ class Partner(Model):
     cashback_rate_bp: Mapped[int]
     # A partner that left the catalog keeps its row, because transactions refer to it.
     is_active: Mapped[bool] = mapped_column(default=True)
+    # Also changes with the partner's branches. The newest value versions the catalog.
+    updated_at: Mapped[datetime] = mapped_column(default=get_current_time)
 
 
 class Branch(Model):
