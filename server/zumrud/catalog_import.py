@@ -94,7 +94,8 @@ def parse_table(
 def parse_records(text: str, delimiter: str) -> list[tuple[int, list[str]]]:
     reader = csv.reader(io.StringIO(text), delimiter=delimiter, skipinitialspace=True)
     try:
-        records = [[cell.strip() for cell in cells] for cells in reader]
+        # Pasted cells hold no-break spaces and line breaks.
+        records = [[" ".join(cell.split()) for cell in cells] for cells in reader]
     except csv.Error as error:
         raise CatalogError(f"Row {reader.line_num}: {error}.") from error
     return [(number, cells) for number, cells in enumerate(records, start=1) if any(cells)]

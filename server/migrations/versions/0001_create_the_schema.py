@@ -50,6 +50,7 @@ def upgrade() -> None:
         ),
         sa.Column("cashback_rate_bp", sa.BigInteger(), nullable=False),
         sa.Column("is_active", sa.Boolean(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.CheckConstraint(
             "cashback_rate_bp BETWEEN 1 AND 10000", name=op.f("ck_partners_rate_range")
         ),
@@ -137,25 +138,6 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_accounts_user_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_accounts")),
         sa.UniqueConstraint("user_id", name=op.f("uq_accounts_user_id")),
-    )
-    op.create_table(
-        "bonus_months",
-        sa.Column("user_id", sa.Uuid(), nullable=False),
-        sa.Column("month", sa.Text(), nullable=False),
-        sa.Column("eligible_spend_minor", sa.BigInteger(), nullable=False),
-        sa.Column("cashback_minor", sa.BigInteger(), nullable=False),
-        sa.Column("gb_mb", sa.BigInteger(), nullable=False),
-        sa.Column(
-            "status",
-            sa.Enum("accruing", "paid", name="bonusmonthstatus", native_enum=False, length=40),
-            nullable=False,
-        ),
-        sa.CheckConstraint(
-            "cashback_minor BETWEEN 0 AND 10000", name=op.f("ck_bonus_months_cashback_cap")
-        ),
-        sa.CheckConstraint("gb_mb BETWEEN 0 AND 10240", name=op.f("ck_bonus_months_data_cap")),
-        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_bonus_months_user_id")),
-        sa.PrimaryKeyConstraint("user_id", "month", name=op.f("pk_bonus_months")),
     )
     op.create_table(
         "cards",
@@ -459,6 +441,58 @@ def upgrade() -> None:
         ["user_id", "idempotency_key"],
         unique=True,
         postgresql_where="idempotency_key IS NOT NULL",
+    )
+    op.create_table(
+        "bonus_months",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("month", sa.Text(), nullable=False),
+        sa.Column("eligible_spend_minor", sa.BigInteger(), nullable=False),
+        sa.Column("cashback_minor", sa.BigInteger(), nullable=False),
+        sa.Column("gb_mb", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("accruing", "paid", name="bonusmonthstatus", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("payout_transaction_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "data_status",
+            sa.Enum(
+                "pending",
+                "delivered",
+                "failed",
+                name="datadeliverystatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("data_attempted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "cashback_minor BETWEEN 0 AND 10000", name=op.f("ck_bonus_months_cashback_cap")
+        ),
+        sa.CheckConstraint("gb_mb BETWEEN 0 AND 10240", name=op.f("ck_bonus_months_data_cap")),
+        sa.ForeignKeyConstraint(
+            ["payout_transaction_id"],
+            ["transactions.id"],
+            name=op.f("fk_bonus_months_payout_transaction_id"),
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_bonus_months_user_id")),
+        sa.PrimaryKeyConstraint("user_id", "month", name=op.f("pk_bonus_months")),
+    )
+    op.create_index(
+        op.f("ix_bonus_months_data_attempted_at"),
+        "bonus_months",
+        ["data_attempted_at"],
+        unique=False,
+        postgresql_where="data_status = 'pending'",
+    )
+    op.create_index(
+        op.f("ix_bonus_months_month_user_id"),
+        "bonus_months",
+        ["month", "user_id"],
+        unique=False,
+        postgresql_where="status = 'accruing'",
     )
     op.create_table(
         "identity_checks",
@@ -798,6 +832,17 @@ def downgrade() -> None:
     )
     op.drop_table("identity_checks")
     op.drop_index(
+        op.f("ix_bonus_months_month_user_id"),
+        table_name="bonus_months",
+        postgresql_where="status = 'accruing'",
+    )
+    op.drop_index(
+        op.f("ix_bonus_months_data_attempted_at"),
+        table_name="bonus_months",
+        postgresql_where="data_status = 'pending'",
+    )
+    op.drop_table("bonus_months")
+    op.drop_index(
         op.f("ix_transactions_user_id_idempotency_key"),
         table_name="transactions",
         postgresql_where="idempotency_key IS NOT NULL",
@@ -837,7 +882,6 @@ def downgrade() -> None:
     )
     op.drop_table("notifications")
     op.drop_table("cards")
-    op.drop_table("bonus_months")
     op.drop_table("accounts")
     op.drop_table("users")
     op.drop_table("terminals")

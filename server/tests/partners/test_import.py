@@ -28,6 +28,7 @@ def list_partners():
         ),
         pytest.param(f"{HEADER.upper().replace('_', ' ')}\n{ROW}", id="header_case"),
         pytest.param(f"Partners 2027\n\n{HEADER}\n,,,,,,,,\n{ROW}\n\n", id="title_and_empty_rows"),
+        pytest.param(CLEAN_TEXT.replace(" ", "\u00a0"), id="no_break_spaces"),
         pytest.param(f"{HEADER},comment\n{ROW},renewed", id="extra_column"),
         pytest.param(
             build_catalog_text({"category": " Supermarket", "district": "Sabail"}), id="spelling"
@@ -101,7 +102,15 @@ def test_one_invalid_row_imports_nothing(tmp_path):
         ),
         ("x" * (MAX_FILE_BYTES + 1), "The file is larger than"),
     ],
-    ids=["empty", "no_rows", "no_column", "split_cell", "repeated_branch", "two_rates", "too_large"],
+    ids=[
+        "empty",
+        "no_rows",
+        "no_column",
+        "split_cell",
+        "repeated_branch",
+        "two_rates",
+        "too_large",
+    ],
 )
 def test_invalid_file_is_reported_with_its_cause(tmp_path, text, expected_message):
     assert expected_message in run_import(tmp_path, text).output
