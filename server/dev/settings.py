@@ -57,6 +57,7 @@ def build_settings(environment: DevEnvironment) -> Settings:
         mail_sender="server@zumrud.example",
         operations_email="operations@zumrud.example",
         support_email="support@zumrud.example",
+        card_bin="40000012",
         terminals_webhook_secret=WEBHOOK_SECRET,
         **provider_values,
     )

@@ -11,9 +11,12 @@ from zumrud.settings import Settings
 
 # A number is an interval in seconds.
 SCHEDULES: dict[str, int | crontab] = {
+    "zumrud.auth.tasks.delete_old_sms_codes": crontab(minute=40),
     "zumrud.bonuses.tasks.deliver_bonus_data": 600,
     "zumrud.bonuses.tasks.pay_bonuses": crontab(minute=5),
+    "zumrud.cards.tasks.close_cards_at_processor": 600,
     "zumrud.debits.tasks.report_stale_payments": 600,
+    "zumrud.kyc.tasks.delete_abandoned_drafts": crontab(hour=3, minute=30),
     "zumrud.kyc.tasks.poll_verifications": 30,
     "zumrud.payees.tasks.run_autopay": crontab(minute="*/10"),
     "zumrud.payments.tasks.poll_payments": 15,

@@ -53,6 +53,9 @@ class Settings(BaseSettings):
     operations_email: str
     support_email: str
 
+    # The leading digits of every card that we issue.
+    card_bin: str = Field(pattern=r"^[0-9]{6,8}$")
+
     sms: ProviderSettings
     identity: WebhookProviderSettings
     processor: WebhookProviderSettings

@@ -423,9 +423,16 @@ def upgrade() -> None:
         postgresql_where="provider_reference IS NOT NULL",
     )
     op.create_index(
-        op.f("ix_transactions_user_id_bonus_month"),
+        op.f("ix_transactions_user_id_biller_id_created_at_id"),
         "transactions",
-        ["user_id", "bonus_month"],
+        ["user_id", "biller_id", "created_at", "id"],
+        unique=False,
+        postgresql_where="biller_id IS NOT NULL",
+    )
+    op.create_index(
+        op.f("ix_transactions_user_id_bonus_month_created_at_id"),
+        "transactions",
+        ["user_id", "bonus_month", "created_at", "id"],
         unique=False,
         postgresql_where="bonus_month IS NOT NULL",
     )
@@ -441,6 +448,19 @@ def upgrade() -> None:
         ["user_id", "idempotency_key"],
         unique=True,
         postgresql_where="idempotency_key IS NOT NULL",
+    )
+    op.create_index(
+        op.f("ix_transactions_user_id_partner_id_created_at_id"),
+        "transactions",
+        ["user_id", "partner_id", "created_at", "id"],
+        unique=False,
+        postgresql_where="partner_id IS NOT NULL",
+    )
+    op.create_index(
+        op.f("ix_transactions_user_id_type_created_at_id"),
+        "transactions",
+        ["user_id", "type", "created_at", "id"],
+        unique=False,
     )
     op.create_table(
         "bonus_months",
@@ -842,6 +862,12 @@ def downgrade() -> None:
         postgresql_where="data_status = 'pending'",
     )
     op.drop_table("bonus_months")
+    op.drop_index(op.f("ix_transactions_user_id_type_created_at_id"), table_name="transactions")
+    op.drop_index(
+        op.f("ix_transactions_user_id_partner_id_created_at_id"),
+        table_name="transactions",
+        postgresql_where="partner_id IS NOT NULL",
+    )
     op.drop_index(
         op.f("ix_transactions_user_id_idempotency_key"),
         table_name="transactions",
@@ -849,9 +875,14 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_transactions_user_id_created_at_id"), table_name="transactions")
     op.drop_index(
-        op.f("ix_transactions_user_id_bonus_month"),
+        op.f("ix_transactions_user_id_bonus_month_created_at_id"),
         table_name="transactions",
         postgresql_where="bonus_month IS NOT NULL",
+    )
+    op.drop_index(
+        op.f("ix_transactions_user_id_biller_id_created_at_id"),
+        table_name="transactions",
+        postgresql_where="biller_id IS NOT NULL",
     )
     op.drop_index(
         op.f("ix_transactions_type_provider_reference"),

@@ -88,7 +88,11 @@ class Transaction(Model):
             unique=True,
             postgresql_where="provider_reference IS NOT NULL",
         ),
-        Index(None, "user_id", "bonus_month", postgresql_where="bonus_month IS NOT NULL"),
+        Index(None, "user_id", "type", "created_at", "id"),
+        *(
+            Index(None, "user_id", name, "created_at", "id", postgresql_where=f"{name} IS NOT NULL")
+            for name in ("biller_id", "bonus_month", "partner_id")
+        ),
         Index(None, "type", "created_at", postgresql_where="status = 'pending'"),
         Index(None, "original_id", postgresql_where="original_id IS NOT NULL"),
     )
