@@ -55,7 +55,8 @@ def test_past_months_come_newest_first_with_their_payout_dates(cardholder):
 
 
 @pytest.mark.parametrize(
-    ("category", "rate_bp"), [("supermarket", 500), ("auto_parts", 500), ("taxi", 100), ("other", 0)]
+    ("category", "rate_bp"),
+    [("supermarket", 500), ("auto_parts", 500), ("taxi", 100), ("other", 0)],
 )
 def test_rules_list_each_categorys_rate(cardholder, category, rate_bp):
     rates = cardholder.client.get("/bonuses").json["rules"]["rates"]
