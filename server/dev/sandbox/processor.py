@@ -11,9 +11,11 @@ from dev.sandbox.providers import create_provider_blueprint, refuse_request
 from dev.sandbox.store import Collection, Record
 from zumrud.card_numbers import mask_card_number, passes_luhn_check
 from zumrud.clock import get_current_time
-from zumrud.providers.processor import CARD_BIN
+from zumrud.settings import get_settings
 
 CARD_VALIDITY_YEARS = 4
+# Above every HTTP status code, so that a test can search the logs for a CVV.
+FIRST_CVV = 701
 EMBOSSED_SPELLING = str.maketrans(
     {"Ə": "A", "İ": "I", "Ğ": "GH", "Ş": "SH", "Ç": "CH", "Ö": "O", "Ü": "U"}
 )
@@ -24,7 +26,7 @@ register_table("Cards", issued_cards, "holder_name", "masked_pan", "expiry", "st
 
 
 def derive_card_number(user_id: UUID) -> str:
-    payload = f"{CARD_BIN}{user_id.int % 10**7:07}"
+    payload = f"{get_settings().card_bin}{user_id.int % 10**7:07}"
     return next(payload + digit for digit in "0123456789" if passes_luhn_check(payload + digit))
 
 
@@ -32,7 +34,7 @@ def derive_card_details(card: Record) -> Record:
     user_id = UUID(card["user_id"])
     return {
         "card_number": derive_card_number(user_id),
-        "cvv": f"{user_id.time_low % 1000:03}",
+        "cvv": str(FIRST_CVV + user_id.time_low % 299),
         "expiry": card["expiry"],
     }
 

@@ -8,7 +8,8 @@ from zumrud.cards.tasks import close_cards_at_processor
 from zumrud.database import db, run_after_commit
 from zumrud.events import Topic, publish_change
 from zumrud.ledger.service import LockedAccount, lock_account
-from zumrud.providers.processor import CARD_BIN, ProcessorClient
+from zumrud.providers.processor import ProcessorClient
+from zumrud.settings import get_settings
 from zumrud.users.models import KycStatus, User
 
 
@@ -29,7 +30,7 @@ def find_card_by_token(processor_token: str) -> Card | None:
 
 
 def is_own_card_number(card_number: str) -> bool:
-    return card_number.startswith(CARD_BIN)
+    return card_number.startswith(get_settings().card_bin)
 
 
 def find_card_by_number(card_number: str) -> Card | None:

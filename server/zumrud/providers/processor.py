@@ -5,9 +5,6 @@ from uuid import UUID
 
 from zumrud.providers.client import ProviderClient
 
-# The bank identification number: the prefix of every card that we issue.
-CARD_BIN = "40000012"
-
 
 @dataclass(frozen=True)
 class IssuedCard:
