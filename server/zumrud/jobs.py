@@ -18,7 +18,7 @@ SCHEDULES: dict[str, int | crontab] = {
     "zumrud.debits.tasks.report_stale_payments": 600,
     "zumrud.kyc.tasks.delete_abandoned_drafts": crontab(hour=3, minute=30),
     "zumrud.kyc.tasks.poll_verifications": 30,
-    "zumrud.payees.tasks.run_autopay": crontab(minute="*/10"),
+    "zumrud.payments.tasks.run_autopay": crontab(minute="*/10"),
     "zumrud.payments.tasks.poll_payments": 15,
     "zumrud.purchases.tasks.release_authorizations": crontab(minute=20),
     "zumrud.reconciliation.tasks.reconcile_ledger": crontab(hour=4, minute=0),
