@@ -1,0 +1,29 @@
+const { execSync } = require('node:child_process');
+const { defineConfig } = require('@playwright/test');
+
+const chromiumPath =
+  process.env.CHROMIUM_PATH ?? execSync('command -v chromium', { encoding: 'utf8' }).trim();
+
+module.exports = defineConfig({
+  testDir: 'e2e',
+  // Each worker runs its own API, sandbox, Celery worker and database.
+  workers: Number(process.env.E2E_WORKERS ?? 2),
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  timeout: 180_000,
+  expect: { timeout: 20_000 },
+  reporter: 'list',
+  use: {
+    actionTimeout: 20_000,
+    viewport: { width: 390, height: 844 },
+    deviceScaleFactor: process.env.SCREENSHOTS ? 2 : 1,
+    locale: 'en-GB',
+    timezoneId: 'Asia/Baku',
+    reducedMotion: 'reduce',
+    screenshot: 'only-on-failure',
+    launchOptions: {
+      executablePath: chromiumPath,
+      args: ['--disable-quic', '--font-render-hinting=none'],
+    },
+  },
+});

@@ -1,0 +1,9 @@
+import { getDayKey, getMonthKey } from './dates';
+
+test('assigns a late evening in UTC to the next month in Baku', () => {
+  expect(getMonthKey('2027-01-31T20:30:00Z')).toBe('2027-02');
+});
+
+test('does not shift a calendar date', () => {
+  expect(getDayKey('2000-05-15')).toBe('2000-05-15');
+});
