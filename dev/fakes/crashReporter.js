@@ -1,0 +1,4 @@
+export const crashReporter = {
+  start() {},
+  report: (error) => console.error('Crash report:', error),
+};

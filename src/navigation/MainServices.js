@@ -1,0 +1,7 @@
+import { usePaymentRecovery } from '../features/payment/usePaymentRecovery';
+
+/** Runs the signed-in app's background behaviour that needs to navigate. */
+export function MainServices() {
+  usePaymentRecovery();
+  return null;
+}

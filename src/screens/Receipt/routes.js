@@ -1,0 +1,3 @@
+import { ReceiptScreen } from './ReceiptScreen';
+
+export const receiptRoutes = { Receipt: ReceiptScreen };

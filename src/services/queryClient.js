@@ -1,0 +1,20 @@
+import { QueryClient } from '@tanstack/react-query';
+
+export const OFFLINE_MAX_AGE_MS = 14 * 24 * 60 * 60 * 1000;
+
+/** Spread into the options of a query that offline mode shows, to store it on the phone. */
+export const PERSISTED = { meta: { isPersisted: true }, gcTime: OFFLINE_MAX_AGE_MS };
+
+export function createQueryClient() {
+  return new QueryClient({
+    defaultOptions: {
+      queries: {
+        // Socket events invalidate queries, so a screen need not refetch each time it mounts.
+        staleTime: 60_000,
+        retry: (failureCount, error) => error.isOutcomeUnknown && failureCount < 1,
+      },
+      // A mutation never waits for a connection, and its passcode or card number is not cached.
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+  });
+}
