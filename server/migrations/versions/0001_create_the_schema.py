@@ -22,6 +22,73 @@ def upgrade() -> None:
         sa.UniqueConstraint("login_id", name=op.f("uq_agents_login_id")),
     )
     op.create_table(
+        "billers",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "mobile",
+                "utilities",
+                "internet",
+                "tv",
+                "telephone",
+                "government",
+                "insurance",
+                "parking",
+                "public_services",
+                "education",
+                "charity",
+                name="billercategory",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "mode",
+            sa.Enum(
+                "debt",
+                "prepaid",
+                "invoice",
+                "donation",
+                name="billermode",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "utility_kind",
+            sa.Enum(
+                "electricity",
+                "gas",
+                "water",
+                "heating",
+                name="utilitykind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column(
+            "description",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=False,
+        ),
+        sa.Column(
+            "identifier_label",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=True,
+        ),
+        sa.Column("identifier_pattern", sa.Text(), nullable=True),
+        sa.Column("identifier_example", sa.Text(), nullable=True),
+        sa.Column("number_prefixes", sa.ARRAY(sa.Text()), nullable=False),
+        sa.Column("is_active", sa.Boolean(), nullable=False),
+        sa.Column("sort_index", sa.BigInteger(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_billers")),
+    )
+    op.create_table(
         "partners",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("merchant_id", sa.Text(), nullable=False),
@@ -226,6 +293,30 @@ def upgrade() -> None:
             "partner_id", "district", "address", name=op.f("pk_partner_branches")
         ),
     )
+    op.create_table(
+        "payees",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("biller_id", sa.Text(), nullable=False),
+        sa.Column("subscriber_no", sa.Text(), nullable=True),
+        sa.Column("nickname", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("autopay_day", sa.BigInteger(), nullable=True),
+        sa.Column("autopay_max_minor", sa.BigInteger(), nullable=True),
+        sa.Column("autopay_next_run_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint("autopay_day BETWEEN 1 AND 28", name=op.f("ck_payees_autopay_day")),
+        sa.ForeignKeyConstraint(["biller_id"], ["billers.id"], name=op.f("fk_payees_biller_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_payees_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_payees")),
+    )
+    op.create_index(
+        op.f("ix_payees_autopay_next_run_at"),
+        "payees",
+        ["autopay_next_run_at"],
+        unique=False,
+        postgresql_where="autopay_next_run_at IS NOT NULL",
+    )
+    op.create_index(op.f("ix_payees_user_id"), "payees", ["user_id"], unique=False)
     op.create_table(
         "saved_cards",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -461,6 +552,22 @@ def upgrade() -> None:
         "transactions",
         ["user_id", "type", "created_at", "id"],
         unique=False,
+    )
+    op.create_table(
+        "autopay_runs",
+        sa.Column("payee_id", sa.Uuid(), nullable=False),
+        sa.Column("month", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("amount_minor", sa.BigInteger(), nullable=True),
+        sa.Column("refusal_code", sa.Text(), nullable=True),
+        sa.Column("transaction_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["payee_id"], ["payees.id"], name=op.f("fk_autopay_runs_payee_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["transaction_id"], ["transactions.id"], name=op.f("fk_autopay_runs_transaction_id")
+        ),
+        sa.PrimaryKeyConstraint("payee_id", "month", name=op.f("pk_autopay_runs")),
     )
     op.create_table(
         "bonus_months",
@@ -862,6 +969,7 @@ def downgrade() -> None:
         postgresql_where="data_status = 'pending'",
     )
     op.drop_table("bonus_months")
+    op.drop_table("autopay_runs")
     op.drop_index(op.f("ix_transactions_user_id_type_created_at_id"), table_name="transactions")
     op.drop_index(
         op.f("ix_transactions_user_id_partner_id_created_at_id"),
@@ -904,6 +1012,13 @@ def downgrade() -> None:
     op.drop_table("sessions")
     op.drop_table("saved_partners")
     op.drop_table("saved_cards")
+    op.drop_index(op.f("ix_payees_user_id"), table_name="payees")
+    op.drop_index(
+        op.f("ix_payees_autopay_next_run_at"),
+        table_name="payees",
+        postgresql_where="autopay_next_run_at IS NOT NULL",
+    )
+    op.drop_table("payees")
     op.drop_table("partner_branches")
     op.drop_index(op.f("ix_notifications_user_id_created_at_id"), table_name="notifications")
     op.drop_index(
@@ -919,4 +1034,5 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_sms_codes_phone_digest_id"), table_name="sms_codes")
     op.drop_table("sms_codes")
     op.drop_table("partners")
+    op.drop_table("billers")
     op.drop_table("agents")

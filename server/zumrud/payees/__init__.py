@@ -1,1 +1,1 @@
-"""Saved bills and numbers, and their monthly autopay."""
+"""Saved bills and mobile numbers, and their monthly schedules."""

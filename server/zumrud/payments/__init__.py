@@ -1,1 +1,1 @@
-"""Bill payments and mobile top-ups."""
+"""Bill payments and mobile top-ups, by hand and by autopay."""
