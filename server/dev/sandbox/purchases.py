@@ -28,7 +28,7 @@ SAMPLE_MERCHANTS = {
     MerchantCategory.PARKING: ("7523", "Bulvar Parkinq"),
     MerchantCategory.CLOTHING: ("5651", "Dəb Butik"),
     MerchantCategory.CINEMA: ("7832", "Yay Kinoteatrı"),
-    MerchantCategory.OTHER_LOCAL: ("5942", "Varaq Kitab Evi"),
+    MerchantCategory.OTHER_LOCAL: ("5942", "Məktəbli Dəftərxana"),
     MerchantCategory.OTHER: ("6051", "Valyuta Mübadiləsi"),
 }
 

@@ -1,6 +1,12 @@
 from dev.apps import DevApps
-from dev.cardholders import create_cardholder
+from dev.sandbox.agents import create_test_agent
+from dev.seed.catalogs import import_catalogs
+from dev.seed.demo import seed_demo_cardholder
 
 
 def seed_database(apps: DevApps) -> None:
-    create_cardholder("+994505550123", balance_minor=128_450)
+    import_catalogs(apps.api)
+    with apps.api.app_context():
+        create_test_agent()
+    with apps.sandbox.app_context():
+        seed_demo_cardholder()
