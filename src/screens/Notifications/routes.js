@@ -1,1 +1,3 @@
-export const notificationsRoutes = {};
+import { NotificationsScreen } from './NotificationsScreen';
+
+export const notificationsRoutes = { Notifications: NotificationsScreen };
