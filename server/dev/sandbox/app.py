@@ -17,6 +17,7 @@ from dev.sandbox import (  # noqa: F401
     terminals,
     three_d_secure,
 )
+from dev.seed import demo  # noqa: F401
 
 
 def create_sandbox(api: Flask, http_client: httpx.Client) -> Flask:
