@@ -1,28 +1,46 @@
-"""Keeps card numbers that users type into free text out of the database."""
+"""Masks card numbers that users type into free text, before it is stored."""
 
 import re
 
 from zumrud.card_numbers import mask_card_number, passes_luhn_check
 
-# A lookahead, so that a number is also found after other digits, as in "5 4111 1111 1111 1111".
-DIGIT_RUN_PATTERN = re.compile(r"(?<![0-9])(?=((?:[0-9][\s.\-]{0,3}){12,18}[0-9]))")
-DIGIT_GROUP_PATTERN = re.compile(r"[0-9]+")
-MIN_CARD_NUMBER_LENGTH = 13
-
-
-def list_card_numbers(text: str) -> list[tuple[str, str]]:
-    """List the spelling and the digits of each run of digit groups that passes the Luhn check."""
-    card_numbers = []
-    for digit_run in DIGIT_RUN_PATTERN.findall(text):
-        digits = ""
-        for group in DIGIT_GROUP_PATTERN.finditer(digit_run):
-            digits += group[0]
-            if len(digits) >= MIN_CARD_NUMBER_LENGTH and passes_luhn_check(digits):
-                card_numbers.append((digit_run[: group.end()], digits))
-    return card_numbers
+MIN_DIGIT_COUNT = 13
+COMMON_DIGIT_COUNT = 16
+MAX_DIGIT_COUNT = 19
+DIGIT_GROUP_PATTERN = re.compile(r"\d+")
+# Spaces, dashes, direction marks and punctuation that people type between groups of digits.
+SEPARATOR_PATTERN = re.compile(r"[\s.,_/\-\u200b-\u2015\u202a-\u202e]{1,5}")
 
 
 def mask_card_numbers(text: str) -> str:
-    for spelling, digits in list_card_numbers(text):
-        text = text.replace(spelling, mask_card_number(digits))
+    for first_group in DIGIT_GROUP_PATTERN.finditer(text):
+        if groups := find_card_groups(text, first_group.start()):
+            digits = "".join(group[0] for group in groups)
+            # A longer run continues with the expiry and the CVV.
+            card_number = digits if len(digits) <= MAX_DIGIT_COUNT else digits[:COMMON_DIGIT_COUNT]
+            prefix, suffix = text[: first_group.start()], text[groups[-1].end() :]
+            return prefix + mask_card_number(card_number) + mask_card_numbers(suffix)
     return text
+
+
+def find_card_groups(text: str, start_index: int) -> list[re.Match[str]]:
+    """Return the digit groups of a card number that begins at `start_index`, or none."""
+    groups: list[re.Match[str]] = []
+    for group in DIGIT_GROUP_PATTERN.finditer(text, start_index):
+        if groups and not SEPARATOR_PATTERN.fullmatch(text, groups[-1].end(), group.start()):
+            break
+        groups.append(group)
+        if is_card_number([group[0] for group in groups]):
+            return groups
+        if len(groups) == MAX_DIGIT_COUNT:
+            break
+    return []
+
+
+def is_card_number(groups: list[str]) -> bool:
+    """A number in a card's usual layout counts even when a typo fails the Luhn check."""
+    digits = "".join(groups)
+    group_lengths = [len(group) for group in groups]
+    if group_lengths == [4, 4, 4, 4] or group_lengths[0] >= COMMON_DIGIT_COUNT:
+        return True
+    return MIN_DIGIT_COUNT <= len(digits) <= MAX_DIGIT_COUNT and passes_luhn_check(digits)

@@ -1,1 +1,4 @@
-export const topUpRoutes = {};
+import { ChallengeScreen } from './ChallengeScreen';
+import { TopUpScreen } from './TopUpScreen';
+
+export const topUpRoutes = { TopUp: TopUpScreen, TopUpChallenge: ChallengeScreen };

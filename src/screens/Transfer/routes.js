@@ -1,1 +1,3 @@
-export const transferRoutes = {};
+import { TransferScreen } from './TransferScreen';
+
+export const transferRoutes = { Transfer: TransferScreen };

@@ -1,0 +1,118 @@
+import BookUser from 'lucide-react-native/icons/book-user';
+import CreditCard from 'lucide-react-native/icons/credit-card';
+import Users from 'lucide-react-native/icons/users';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  EmptyState,
+  ErrorNotice,
+  GroupLabel,
+  ListRow,
+  PhoneField,
+  QueryView,
+  RowGroup,
+  SkeletonRows,
+} from '../../components';
+import { useErrorText } from '../../hooks/useErrorText';
+import { useRecentRecipients, useRecipientByPhone } from '../../services/transfers';
+import { formatPhoneInput, formatPhoneNumber, normalizePhoneNumber } from '../../utils/phone';
+import { buildUserDestination } from './destinations';
+import { RecipientList, RecipientRow } from './RecipientRow';
+
+/** Looks the number up as soon as it is complete. */
+export function usePhoneForm(onSelect) {
+  const [{ text, isSubmitted }, setInput] = useState({ text: '', isSubmitted: false });
+  const phone = normalizePhoneNumber(text);
+  const lookup = useRecipientByPhone(phone);
+  const destination = lookup.data && buildUserDestination(lookup.data, formatPhoneNumber(phone));
+  return {
+    text,
+    isSubmitted,
+    lookup,
+    destination,
+    isComplete: phone !== null,
+    isSubmitting: lookup.isLoading,
+    isRefused: lookup.isError,
+    setText: (nextText) => setInput({ text: nextText, isSubmitted: false }),
+    submitForm: () => (destination ? onSelect(destination) : setInput({ text, isSubmitted: true })),
+  };
+}
+
+export function PhoneMode({ form, onSelect, onPayCard }) {
+  const { t } = useTranslation('transfer');
+  const getErrorText = useErrorText();
+  const [isContactsOpen, setIsContactsOpen] = useState(false);
+  const { error } = form.lookup;
+  const isNumberRefused = error?.status === 422;
+  return (
+    <>
+      <PhoneField
+        value={form.text}
+        onChangeText={form.setText}
+        isSubmitted={form.isSubmitted}
+        error={isNumberRefused ? getErrorText(error) : undefined}
+        returnKeyType="done"
+        onSubmitEditing={form.submitForm}
+      />
+      {form.lookup.isLoading && <SkeletonRows count={1} />}
+      {form.destination && (
+        <RowGroup>
+          <RecipientRow
+            destination={form.destination}
+            subtitle={t('phone.found')}
+            subtitleTone="accent"
+            onPress={form.submitForm}
+          />
+        </RowGroup>
+      )}
+      {!isNumberRefused && (
+        <ErrorNotice
+          error={error}
+          actionLabel={t('common:actions.retry')}
+          onAction={form.lookup.refetch}
+        />
+      )}
+      <RowGroup>
+        {error?.code === 'recipient_not_found' && (
+          <ListRow
+            icon={CreditCard}
+            iconTone="info"
+            title={t('phone.payCard')}
+            onPress={onPayCard}
+          />
+        )}
+        <ListRow
+          icon={BookUser}
+          iconTone="accent"
+          title={t('phone.contacts')}
+          onPress={() => setIsContactsOpen(true)}
+        />
+      </RowGroup>
+      {!form.isComplete && <RecentRecipients onSelect={onSelect} />}
+    </>
+  );
+}
+
+function RecentRecipients({ onSelect }) {
+  const { t } = useTranslation('transfer');
+  const recentRecipients = useRecentRecipients();
+  return (
+    <QueryView query={recentRecipients} skeleton={<SkeletonRows count={3} />}>
+      {(recipients) =>
+        recipients.length === 0 ? (
+          <EmptyState
+            icon={Users}
+            title={t('phone.emptyTitle')}
+            description={t('phone.emptyDescription')}
+          />
+        ) : (
+          <>
+            <GroupLabel>{t('phone.recent')}</GroupLabel>
+            <RecipientList recipients={recipients} onSelect={onSelect} />
+          </>
+        )
+      }
+    </QueryView>
+  );
+}
