@@ -4,7 +4,9 @@ from typing import Any
 from sqlalchemy import ARRAY, Text
 from sqlalchemy.orm import Mapped, mapped_column
 
+from zumrud.billers.limits import MAX_MOBILE_AMOUNT_MINOR, MIN_MOBILE_AMOUNT_MINOR
 from zumrud.database import Model
+from zumrud.fields import MAX_AMOUNT_MINOR
 
 
 class BillerCategory(StrEnum):
@@ -75,3 +77,11 @@ class Biller(Model):
     def supports_autopay(self) -> bool:
         is_utility_bill = self.category == BillerCategory.UTILITIES and self.has_amount_due
         return self.is_operator or is_utility_bill
+
+    @property
+    def min_amount_minor(self) -> int:
+        return MIN_MOBILE_AMOUNT_MINOR if self.is_operator else 1
+
+    @property
+    def max_amount_minor(self) -> int:
+        return MAX_MOBILE_AMOUNT_MINOR if self.is_operator else MAX_AMOUNT_MINOR

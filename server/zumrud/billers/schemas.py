@@ -28,6 +28,8 @@ class BillerSchema(Schema):
     identifier_example = fields.String(required=True, allow_none=True)
     has_amount_due = fields.Boolean(required=True)
     supports_autopay = fields.Boolean(required=True)
+    min_amount_minor = fields.Integer(required=True)
+    max_amount_minor = fields.Integer(required=True)
 
 
 class BillerListSchema(Schema):
