@@ -1,1 +1,5 @@
-export const screenCapture = {};
+/** A browser cannot block screenshots. */
+export const screenCapture = {
+  async block() {},
+  async allow() {},
+};

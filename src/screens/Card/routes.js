@@ -1,1 +1,3 @@
-export const cardRoutes = {};
+import { CardScreen } from './CardScreen';
+
+export const cardRoutes = { Card: CardScreen };

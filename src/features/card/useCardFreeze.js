@@ -1,0 +1,47 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { showToast } from '../../components';
+import { useErrorText } from '../../hooks/useErrorText';
+import { useFreezeCard, useUnfreezeCard } from '../../services/card';
+import { playErrorHaptic, playSuccessHaptic } from '../../utils/haptics';
+
+/** Freezing is one tap. Unfreezing opens the `ApprovalSheet` that takes `approvalProps`. */
+export function useCardFreeze(card) {
+  const { t } = useTranslation('card');
+  const getErrorText = useErrorText();
+  const freezeCard = useFreezeCard();
+  const unfreezeCard = useUnfreezeCard();
+  const [isApprovalVisible, setIsApprovalVisible] = useState(false);
+  const isFrozen = card?.status === 'frozen';
+
+  async function toggleFreeze() {
+    if (isFrozen) return setIsApprovalVisible(true);
+    // A rejected promise is reported even after the user has left the screen.
+    try {
+      await freezeCard.mutateAsync();
+      playSuccessHaptic();
+    } catch (error) {
+      playErrorHaptic();
+      showToast({ kind: 'warning', title: t('freeze.failed'), description: getErrorText(error) });
+    }
+  }
+
+  async function approveUnfreeze(approval) {
+    await unfreezeCard.mutateAsync(approval);
+    playSuccessHaptic();
+    setIsApprovalVisible(false);
+  }
+
+  return {
+    isFrozen,
+    isFreezing: freezeCard.isPending,
+    toggleFreeze,
+    approvalProps: {
+      isVisible: isApprovalVisible,
+      description: t('freeze.approval'),
+      onApprove: approveUnfreeze,
+      onClose: () => setIsApprovalVisible(false),
+    },
+  };
+}

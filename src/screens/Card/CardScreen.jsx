@@ -1,0 +1,50 @@
+import CreditCard from 'lucide-react-native/icons/credit-card';
+import Globe from 'lucide-react-native/icons/globe';
+import Nfc from 'lucide-react-native/icons/nfc';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState, QueryView, RowGroup, Screen, Skeleton, SkeletonRows } from '../../components';
+import { useAccount } from '../../services/account';
+import { CardOverview } from './CardOverview';
+import { PaymentSwitchRow } from './PaymentSwitchRow';
+import { WalletRow } from './WalletRow';
+
+function CardSkeleton() {
+  return (
+    <>
+      <Skeleton height={224} />
+      <Skeleton height={76} />
+      <SkeletonRows count={3} />
+    </>
+  );
+}
+
+export function CardScreen({ navigation }) {
+  const { t } = useTranslation('card');
+  const query = useAccount();
+  return (
+    <Screen title={t('title')} onRefresh={query.refetch}>
+      <QueryView query={query} skeleton={<CardSkeleton />}>
+        {({ card }) =>
+          card ? (
+            <>
+              <CardOverview card={card} />
+              <RowGroup>
+                <WalletRow card={card} />
+                <PaymentSwitchRow card={card} name="online_enabled" icon={Globe} />
+                <PaymentSwitchRow card={card} name="contactless_enabled" icon={Nfc} />
+              </RowGroup>
+            </>
+          ) : (
+            <EmptyState
+              icon={CreditCard}
+              title={t('notIssued.title')}
+              actionLabel={t('notIssued.action')}
+              onAction={() => navigation.navigate('CardReady')}
+            />
+          )
+        }
+      </QueryView>
+    </Screen>
+  );
+}
