@@ -8,6 +8,7 @@ from zumrud.clock import get_current_time
 from zumrud.closure.errors import ClosureBlockedError
 from zumrud.closure.preview import build_closure_preview
 from zumrud.database import db
+from zumrud.kyc.erasure import delete_identity_data
 from zumrud.ledger.service import close_account, lock_account
 from zumrud.notifications.models import Notification
 from zumrud.partners.service import delete_saved_partners
@@ -43,16 +44,9 @@ def delete_personal_records(user_id: UUID) -> None:
 
 def anonymize_user(user: User) -> None:
     """Clear every identifying column, which frees the number and the personal code."""
+    delete_identity_data(user)
     user.closed_at = get_current_time()
     user.phone = None
-    user.first_name = None
-    user.last_name = None
-    user.name_search_key = None
-    user.birth_date = None
-    user.doc_type = None
-    user.doc_number = None
-    user.personal_code = None
-    user.personal_code_digest = None
     user.kyc_status = KycStatus.NONE
     user.kyc_reason = None
     user.passcode_hash = None
