@@ -63,6 +63,7 @@ main.narrow { max-width: 680px; }
 .brand { display: flex; align-items: center; gap: 8px; font-size: 20px; font-weight: 600; }
 .panel { padding: 20px; border-radius: 20px; background: var(--surface); }
 .muted { color: var(--muted); font-size: 14px; line-height: 19px; }
+.paragraph { margin-top: 12px; }
 
 .details > div { display: flex; justify-content: space-between; gap: 16px; padding: 12px 0; }
 .details > div + div { border-top: 1px solid var(--border); }
