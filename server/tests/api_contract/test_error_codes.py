@@ -8,10 +8,24 @@ from zumrud.localization import Language
 
 LOCALES_DIRECTORY = Path(__file__).parents[3] / "src" / "locales"
 GENERAL_CODES = {"bad_request", "internal_error", *HTTP_ERROR_CODES.values()}
-# Only providers get this one.
+# Only providers get these.
 WEBHOOK_CODES = {"invalid_webhook"}
 
 
 def list_error_codes(error_class=ApiError):
     own_codes = {error_class.code} if hasattr(error_class, "code") else set()
     return own_codes.union(*map(list_error_codes, error_class.__subclasses__()))
+
+
+def list_translated_codes(language):
+    paths = (LOCALES_DIRECTORY / language).glob("*.json")
+    keys = [key for path in paths for key in json.loads(path.read_text("utf-8")).get("errors", {})]
+    # Every language has the plural form "one".
+    return {key.removesuffix("_one") for key in keys}
+
+
+@pytest.mark.parametrize("language", Language)
+def test_every_error_code_has_a_translation(language):
+    app_codes = (list_error_codes() | GENERAL_CODES) - WEBHOOK_CODES
+
+    assert sorted(app_codes - list_translated_codes(language)) == []

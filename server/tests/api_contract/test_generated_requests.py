@@ -14,6 +14,7 @@ from dev.sandbox.providers import build_webhook_headers
 from tests.support.builders import build_cardholder
 from tests.support.kyc import s3_server  # noqa: F401
 from tests.support.operations import OPENAPI_DOCUMENT, OPERATIONS
+from tests.support.payments import import_sample_billers
 from zumrud.extensions import limiter
 
 EXAMPLE_COUNT = 15
@@ -45,6 +46,7 @@ def build_request_options(case, cardholder):
 
 @pytest.mark.parametrize("operation", OPERATIONS, ids=str)
 def test_generated_requests_get_documented_responses(app, operation):
+    import_sample_billers()
     cardholder = build_cardholder(balance_minor=1_000_000)
     definition = schema[operation.path][operation.method]
     cases = st.one_of([definition.as_strategy(generation_mode=mode) for mode in GenerationMode])

@@ -1,9 +1,8 @@
 from functools import partial
 
-import pytest
-
 from dev.cardholders import credit_balance
 from tests.support.auth import sign_in_by_sms
+from tests.support.bank_cards import pay_user, save_topup_card
 from tests.support.builders import (
     WRONG_PASSCODE_APPROVAL,
     build_cardholder,
@@ -11,6 +10,8 @@ from tests.support.builders import (
     build_pending_debit,
     freeze_card,
 )
+from tests.support.clients import run_in_parallel
+from tests.support.payments import import_sample_billers, save_payee, set_autopay, top_up_mobile
 from tests.support.tickets import list_ticket_ids, open_ticket, reply_as_agent
 from zumrud.database import db
 
@@ -123,7 +124,11 @@ def test_closure_clears_every_identifying_column():
 
 
 def test_closure_keeps_only_financial_records():
-    cardholder = build_cardholder_with_bonuses()
+    import_sample_billers()
+    cardholder = build_cardholder()
+    save_topup_card(cardholder)
+    set_autopay(cardholder, save_payee(cardholder).json["id"])
+    top_up_mobile(cardholder, 5_000)
     reply_as_agent(open_ticket(cardholder.client))
 
     close_account(cardholder)
@@ -151,3 +156,21 @@ def test_forfeited_cashback_is_not_paid_out(sandbox):
     sandbox.run("run_job", job="pay_bonuses", at="2099-01-01T09:00+04:00")
 
     assert cardholder.get_balance() == 0
+
+
+def test_closure_and_an_incoming_transfer_do_not_both_succeed():
+    cardholder, sender = build_cardholder(), build_cardholder(balance_minor=100)
+    body = sender.build_payment(100, recipient_id=str(cardholder.user.id))
+
+    responses = run_in_parallel(
+        partial(close_account, cardholder), partial(sender.client.post, "/transfers", body)
+    )
+
+    assert sum(response.status_code < 300 for response in responses) == 1
+
+
+def test_sending_the_last_qapik_unblocks_closure():
+    cardholder = build_cardholder(balance_minor=1)
+    pay_user(cardholder, build_cardholder(), 1)
+
+    assert close_account(cardholder).status_code == 204

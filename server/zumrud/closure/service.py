@@ -12,6 +12,8 @@ from zumrud.kyc.erasure import delete_identity_data
 from zumrud.ledger.service import close_account, lock_account
 from zumrud.notifications.models import Notification
 from zumrud.partners.service import delete_saved_partners
+from zumrud.payees.service import delete_payees
+from zumrud.saved_cards.service import delete_saved_cards
 from zumrud.sessions.models import RevocationReason, UserSession
 from zumrud.sessions.service import revoke_user_sessions
 from zumrud.support.threads import delete_tickets
@@ -37,6 +39,8 @@ def close_user_account(session: UserSession, approval: Approval) -> None:
 
 
 def delete_personal_records(user_id: UUID) -> None:
+    delete_payees(user_id)
+    delete_saved_cards(user_id)
     delete_saved_partners(user_id)
     delete_tickets(user_id)
     db.session.execute(delete(Notification).filter_by(user_id=user_id))

@@ -145,7 +145,7 @@ ACCOUNT = TermsSection(
     Text(az="Hesabınız", ru="Ваш счёт", en="Your account"),
     paragraphs=(
         Text(
-            az="Hesabı 18 yaşından, şəxsiyyəti təsdiqlədikdən sonra açmaq olar: hər kəsə bir hesab.",
+            az="18 yaşı tamam olan hər kəs şəxsiyyətini təsdiqləyib bir hesab aça bilər.",
             ru="Счёт можно открыть с 18 лет после проверки личности: один на человека.",
             en="You can open one account from the age of 18, once your identity is verified.",
         ),
@@ -165,13 +165,13 @@ CLOSURE = TermsSection(
     Text(az="Hesabın bağlanması", ru="Закрытие счёта", en="Closing your account"),
     paragraphs=(
         Text(
-            az="Balans sıfırdırsa və gözləyən əməliyyat yoxdursa, hesabı Profildə bağlaya bilərsiniz.",
+            az="Balans sıfırdırsa və gözləyən əməliyyat yoxdursa, Profildə bağlaya bilərsiniz.",
             ru="Счёт можно закрыть в профиле, если баланс нулевой и нет операций в обработке.",
             en="You can close it in Profile when the balance is zero and nothing is pending.",
         ),
         Text(
-            az="Ödənilməmiş bonuslar ləğv olunur, şəxsi məlumatlar silinir, əməliyyatlar saxlanılır.",
-            ru="Невыплаченные бонусы сгорают, личные данные удаляются, записи об операциях хранятся.",
+            az="Ödənilməmiş bonuslar və şəxsi məlumatlar silinir, əməliyyatlar saxlanılır.",
+            ru="Невыплаченные бонусы сгорают, личные данные удаляются, операции хранятся.",
             en="Unpaid bonuses are lost, your details are erased and transaction records are kept.",
         ),
     ),

@@ -2,7 +2,6 @@ from typing import Any
 
 from flask import Response, render_template
 
-from zumrud.localization import Language
 from zumrud.pages.blueprint import PAGE_HEADERS
 from zumrud.profile import service
 from zumrud.profile.schemas import (
@@ -37,5 +36,5 @@ def update_preferences(body: dict[str, Any]) -> User:
 @blueprint.response(200, {"type": "string"}, content_type="text/html")
 def show_terms(query: dict[str, Any]) -> Response:
     """The terms of use, as a page for the phone's browser."""
-    page = render_template("terms.html", **build_terms_context(Language(query["language"])))
+    page = render_template("terms.html", **build_terms_context(query["language"]))
     return Response(page, headers=PAGE_HEADERS)

@@ -28,4 +28,4 @@ class ProfileSchema(PreferencesSchema):
 
 
 class TermsQuerySchema(Schema):
-    language = fields.Enum(Language, by_value=True, load_default=Language.AZ.value)
+    language = fields.Enum(Language, by_value=True, load_default=Language.AZ)

@@ -2,9 +2,9 @@
 
 from typing import Any
 
+from zumrud.billers import limits as mobile_limits
 from zumrud.bonuses import rates
 from zumrud.localization import Language, Money
-from zumrud.payments import limits as mobile_limits
 from zumrud.profile import messages
 from zumrud.topups import service as topups
 from zumrud.transactions.models import MerchantCategory
@@ -25,9 +25,9 @@ TERMS_PARAMETERS = {
     "card_fee_rate": format_rate(transfer_rules.CARD_FEE_RATE_BP),
     "min_card_fee": Money(transfer_rules.MIN_CARD_FEE_MINOR),
     "daily_transfer_limit": Money(transfer_rules.DAILY_LIMIT_MINOR),
-    "min_mobile": Money(mobile_limits.MIN_MOBILE_MINOR),
-    "max_mobile": Money(mobile_limits.MAX_MOBILE_MINOR),
-    "daily_mobile_limit": Money(mobile_limits.DAILY_MOBILE_LIMIT_MINOR),
+    "min_mobile": Money(mobile_limits.MIN_MOBILE_AMOUNT_MINOR),
+    "max_mobile": Money(mobile_limits.MAX_MOBILE_AMOUNT_MINOR),
+    "daily_mobile_limit": Money(mobile_limits.MOBILE_DAILY_LIMIT_MINOR),
     "high_rate": format_rate(rates.CATEGORY_RATES_BP[MerchantCategory.SUPERMARKET]),
     "standard_rate": format_rate(rates.STANDARD_RATE_BP),
     "cashback_cap": Money(rates.CASHBACK_CAP_MINOR),

@@ -1,1 +1,4 @@
-export const supportRoutes = {};
+import { ChatScreen } from './ChatScreen';
+import { SupportScreen } from './SupportScreen';
+
+export const supportRoutes = { Support: SupportScreen, SupportChat: ChatScreen };
