@@ -2,7 +2,7 @@ from concurrent.futures import ThreadPoolExecutor
 from uuid import uuid4
 
 from tests.support.builders import build_cardholder, build_completed_debit
-from tests.support.history import wait_until_blocked
+from tests.support.interleaving import wait_until_blocked
 from zumrud.database import db
 from zumrud.debits.postings import start_debit
 from zumrud.ledger.service import lock_account

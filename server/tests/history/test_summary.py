@@ -1,7 +1,8 @@
 import pytest
 
+from tests.support.bonuses import reverse_payment
 from tests.support.builders import build_cardholder, build_completed_debit, build_pending_debit
-from tests.support.history import build_credit, fail_payment, reverse_payment, travel_to
+from tests.support.history import build_credit, fail_payment, travel_to
 from zumrud.database import db
 from zumrud.transactions.models import MerchantCategory, Transaction, TransactionType
 
