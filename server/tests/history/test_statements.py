@@ -62,6 +62,17 @@ def test_payment_returned_in_a_later_month_is_a_return_row_there(cardholder):
     assert (row["transaction"]["type"], row["is_return"]) == ("card_transfer", True)
 
 
+@pytest.mark.parametrize(
+    ("month", "expected_period"),
+    [("2026-02", ("2026-02-01", "2026-02-28")), ("2026-11", ("2026-11-01", "2026-11-10"))],
+)
+def test_period_ends_with_the_month_or_today(cardholder, month, expected_period):
+    with travel_to("2026-11-10T10:00Z"):
+        statement = get_statement(cardholder, month)
+
+    assert (statement["start_date"], statement["end_date"]) == expected_period
+
+
 def test_statement_names_the_holder(cardholder):
     assert get_statement(cardholder, "2026-11")["holder_name"] == "Aysel Məmmədova"
 

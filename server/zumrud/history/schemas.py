@@ -62,6 +62,8 @@ class StatementRowSchema(Schema):
 
 class StatementSchema(Schema):
     month = fields.String(required=True)
+    start_date = fields.Date(required=True)
+    end_date = fields.Date(required=True)
     holder_name = fields.String(required=True)
     masked_pan = fields.String(required=True, allow_none=True)
     issued_at = fields.DateTime(required=True)

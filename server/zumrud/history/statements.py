@@ -1,13 +1,13 @@
 """The monthly statement. Its rows are ledger entries, so a return lands in its own month."""
 
 from dataclasses import dataclass
-from datetime import datetime
+from datetime import date, datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import func, select
 
 from zumrud.cards.service import find_card
-from zumrud.clock import get_current_time, get_month_bounds
+from zumrud.clock import get_current_time, get_local_date, get_month_bounds
 from zumrud.database import db
 from zumrud.history.errors import StatementTooLargeError
 from zumrud.ledger.models import Account, LedgerEntry
@@ -35,6 +35,9 @@ class StatementRow:
 @dataclass(frozen=True)
 class Statement:
     month: str
+    start_date: date
+    # Inclusive. Today, while the month is running.
+    end_date: date
     holder_name: str
     masked_pan: str | None
     issued_at: datetime
@@ -59,11 +62,14 @@ def build_statement(user: User, month: str) -> Statement:
     account_id = get_account(user.id).id
     opening_balance_minor = calculate_balance_at(account_id, start)
     card = find_card(user.id)
+    now = get_current_time()
     return Statement(
         month=month,
+        start_date=start.date(),
+        end_date=get_local_date(now if start <= now < end else end - timedelta(days=1)),
         holder_name=user.full_name,
         masked_pan=card.masked_pan if card else None,
-        issued_at=get_current_time(),
+        issued_at=now,
         opening_balance_minor=opening_balance_minor,
         rows=list_rows(account_id, start, end, opening_balance_minor),
     )

@@ -1,1 +1,7 @@
-export const historyRoutes = {};
+import { StatementScreen } from './StatementScreen';
+import { TransactionListScreen } from './TransactionListScreen';
+
+export const historyRoutes = {
+  Statement: StatementScreen,
+  TransactionList: TransactionListScreen,
+};

@@ -1,17 +1,70 @@
+import { useIsFocused } from '@react-navigation/native';
+import { use, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { Button, QueryView, Screen, Text } from '../../components';
-import { useFormat } from '../../hooks/useFormat';
+import { Button, DetailList, QueryView, Screen, Skeleton } from '../../components';
+import { CoverContext } from '../../context/CoverContext';
+import { useReceiptRows } from '../../features/transactions/useReceiptRows';
 import { useTransaction } from '../../services/transactions';
+import { playErrorHaptic, playSuccessHaptic } from '../../utils/haptics';
+import { ReceiptActions } from './ReceiptActions';
+import { ReceiptHeadline } from './ReceiptHeadline';
+import { ReceiptLinks } from './ReceiptLinks';
+import { StatusNotice } from './StatusNotice';
 
-export function ReceiptScreen({ navigation, route }) {
+const HAPTIC_BY_STATUS = { completed: playSuccessHaptic, failed: playErrorHaptic };
+
+function ReceiptSkeleton() {
   const { t } = useTranslation();
-  const { formatMoney } = useFormat();
-  const query = useTransaction(route.params.transactionId);
   return (
-    <Screen footer={<Button label={t('actions.done')} onPress={navigation.goBack} />}>
-      <QueryView query={query}>
-        {(transaction) => <Text variant="display">{formatMoney(transaction.amount_minor)}</Text>}
+    <View
+      accessible
+      role="progressbar"
+      aria-label={t('states.loading')}
+      className="items-center gap-3 pt-2"
+    >
+      <Skeleton width={76} height={76} radius={24} />
+      <Skeleton width={160} height={18} />
+      <Skeleton width={200} height={44} />
+      <Skeleton height={226} />
+      <Skeleton height={76} />
+    </View>
+  );
+}
+
+function Receipt({ transaction, isNew }) {
+  const rows = useReceiptRows(transaction);
+  useEffect(() => {
+    if (isNew) HAPTIC_BY_STATUS[transaction.status]?.();
+  }, [isNew, transaction.status]);
+
+  return (
+    <View testID="receipt" className="gap-3">
+      <ReceiptHeadline transaction={transaction} isNew={isNew} />
+      <StatusNotice transaction={transaction} />
+      <DetailList rows={rows} />
+      <ReceiptActions transaction={transaction} />
+      <ReceiptLinks transaction={transaction} />
+    </View>
+  );
+}
+
+/** With `isNew` it is the last step of a payment; without, a detail that was opened from a list. */
+export function ReceiptScreen({ navigation, route }) {
+  const { t } = useTranslation('receipt');
+  const { transactionId, isNew = false } = route.params;
+  const isCovered = use(CoverContext);
+  const query = useTransaction(transactionId, { isVisible: useIsFocused() && !isCovered });
+
+  return (
+    <Screen
+      title={isNew ? undefined : t('title')}
+      footer={isNew && <Button label={t('common:actions.done')} onPress={navigation.goBack} />}
+      onRefresh={query.refetch}
+    >
+      <QueryView query={query} skeleton={<ReceiptSkeleton />}>
+        {(transaction) => <Receipt transaction={transaction} isNew={isNew} />}
       </QueryView>
     </Screen>
   );

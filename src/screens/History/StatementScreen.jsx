@@ -1,0 +1,83 @@
+import FileText from 'lucide-react-native/icons/file-text';
+import Share from 'lucide-react-native/icons/share';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import {
+  Button,
+  DetailList,
+  ListRow,
+  QueryView,
+  RowGroup,
+  Screen,
+  SkeletonRows,
+  Text,
+} from '../../components';
+import { useShareDocument } from '../../features/documents/useShareDocument';
+import {
+  useStatementDocument,
+  useStatementTotals,
+} from '../../features/documents/useStatementDocument';
+import { useFormat } from '../../hooks/useFormat';
+import { useStatement } from '../../services/transactions';
+import { FilterChip } from './FilterChip';
+import { useAccountMonths } from './months';
+
+function StatementPreview({ statement }) {
+  const { t } = useTranslation('history');
+  const { formatDate } = useFormat();
+  const listTotals = useStatementTotals();
+  return (
+    <>
+      <RowGroup>
+        <ListRow
+          icon={FileText}
+          iconTone="accent"
+          title={`${formatDate(statement.start_date, 'd')}–${formatDate(statement.end_date, 'd MMMM yyyy')}`}
+          subtitle={t('statement.rowCount', { count: statement.rows.length })}
+        />
+      </RowGroup>
+      <DetailList rows={listTotals(statement)} />
+      <Text variant="small" tone="muted" className="px-1">
+        {t('statement.hint')}
+      </Text>
+    </>
+  );
+}
+
+export function StatementScreen({ navigation, route }) {
+  const { t } = useTranslation('history');
+  const { formatMonth } = useFormat();
+  const { month } = route.params;
+  const monthOptions = useAccountMonths().map((value) => ({ value, label: formatMonth(value) }));
+  const query = useStatement(month);
+  const { shareDocument, isSharing } = useShareDocument(useStatementDocument(query.data));
+
+  return (
+    <Screen
+      title={t('statement.title')}
+      footer={
+        query.data && (
+          <Button
+            label={t('statement.share')}
+            icon={Share}
+            isLoading={isSharing}
+            onPress={shareDocument}
+          />
+        )
+      }
+    >
+      <View className="flex-row">
+        <FilterChip
+          title={t('filters.month')}
+          options={monthOptions}
+          value={month}
+          onSelect={(value) => navigation.setParams({ month: value })}
+        />
+      </View>
+      <QueryView query={query} skeleton={<SkeletonRows count={4} />}>
+        {(statement) => <StatementPreview statement={statement} />}
+      </QueryView>
+    </Screen>
+  );
+}
