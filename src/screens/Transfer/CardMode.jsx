@@ -1,4 +1,5 @@
 import { FormikProvider, useFormik } from 'formik';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 
@@ -13,27 +14,28 @@ import { buildSavedCardDestination, buildTypedCardDestination } from './destinat
 
 const validationSchema = object({ number: cardNumberRule });
 const FIELD_MESSAGE_BY_ERROR_CODE = {
-  self_transfer: 'transfer:card.ownCard',
-  recipient_not_found: 'transfer:card.inactiveCard',
+  self_transfer: 'card.ownCard',
+  recipient_not_found: 'card.inactiveCard',
 };
 
-/** On submission, asks whether the card is a Zumrud card. Formik's `status` is that call's error. */
+/** On submission, asks whether the card is a Zumrud card. */
 export function useCardForm(onSelect) {
-  return useFormik({
+  const [failedLookup, setFailedLookup] = useState(null);
+  const form = useFormik({
     initialValues: EMPTY_CARD_FORM,
     validationSchema,
-    async onSubmit(values, { setFieldError, setStatus }) {
-      setStatus(null);
+    async onSubmit(values) {
+      setFailedLookup(null);
       try {
         const cardholder = await lookUpCardholder(values.number);
         onSelect(buildTypedCardDestination(values, cardholder.masked_name));
       } catch (error) {
-        const fieldMessage = FIELD_MESSAGE_BY_ERROR_CODE[error.code];
-        if (fieldMessage) setFieldError('number', fieldMessage);
-        else setStatus(error);
+        setFailedLookup({ number: values.number, error });
       }
     },
   });
+  const lookupError = failedLookup?.number === form.values.number ? failedLookup.error : null;
+  return { ...form, lookupError, isRefused: lookupError?.code in FIELD_MESSAGE_BY_ERROR_CODE };
 }
 
 export function CardMode({ form, onSelect }) {
@@ -54,8 +56,9 @@ export function CardMode({ form, onSelect }) {
         autoComplete="off"
         returnKeyType="done"
         onSubmitEditing={form.submitForm}
+        {...(form.isRefused && { error: t(FIELD_MESSAGE_BY_ERROR_CODE[form.lookupError.code]) })}
       />
-      <ErrorNotice error={form.status} />
+      {!form.isRefused && <ErrorNotice error={form.lookupError} />}
       <SaveCardFields description={t('card.saveDescription')} />
       <SavedDestinations onSelect={onSelect} />
     </FormikProvider>
