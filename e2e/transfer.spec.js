@@ -48,6 +48,28 @@ test('updates both balances live as two users pay each other', async ({
   await expect(phone.getBalance()).toHaveText('75.01 ₼');
 });
 
+test('shows the masked name of a picked contact', async ({ phone, sandbox }) => {
+  const recipient = await createRecipient(sandbox);
+  const contacts = [{ name: 'Qonşu', numbers: [recipient.phone.replace('+994', '0')] }];
+  await phone.signIn(await createSender(sandbox), { contacts });
+  await phone.tap('Transfer');
+
+  await phone.tap('Choose from contacts');
+  await phone.tap(/Qonşu/);
+
+  await phone.expectText('Rəşad H.');
+});
+
+test('falls back to typing when contacts are denied', async ({ phone, sandbox }) => {
+  await phone.signIn(await createSender(sandbox), { contactsAccess: 'denied' });
+  await phone.tap('Transfer');
+
+  await phone.tap('Choose from contacts');
+  await phone.tap('Type a number');
+
+  await expect(phone.getField('Mobile number')).toBeFocused();
+});
+
 test('offers recent recipients', async ({ phone, sandbox }) => {
   const sender = await createSender(sandbox);
   await createTransfer(sandbox, sender, await createRecipient(sandbox), 100);

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { Button, QueryView, Screen, ScreenHeader, SegmentedControl } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
+import { TerminalTopUpPanel } from '../Terminals/TerminalTopUpPanel';
 import { CardTopUpForm, CardTopUpSkeleton } from './CardTopUpForm';
 import { TopUpSheets } from './TopUpSheets';
 import { useCardTopUp } from './useCardTopUp';
@@ -30,7 +31,11 @@ export function TopUpScreen({ route }) {
   );
 
   if (method === 'terminal') {
-    return <Screen header={header} isScrollable={false}></Screen>;
+    return (
+      <Screen header={header} isScrollable={false}>
+        <TerminalTopUpPanel />
+      </Screen>
+    );
   }
   return (
     <Screen header={header} footer={topUp.options && <TopUpButton topUp={topUp} />}>

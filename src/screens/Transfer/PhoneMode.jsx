@@ -1,7 +1,7 @@
 import BookUser from 'lucide-react-native/icons/book-user';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import Users from 'lucide-react-native/icons/users';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -14,6 +14,7 @@ import {
   RowGroup,
   SkeletonRows,
 } from '../../components';
+import { ContactPickerSheet } from '../../features/contacts/ContactPickerSheet';
 import { useErrorText } from '../../hooks/useErrorText';
 import { useRecentRecipients, useRecipientByPhone } from '../../services/transfers';
 import { formatPhoneInput, formatPhoneNumber, normalizePhoneNumber } from '../../utils/phone';
@@ -43,11 +44,13 @@ export function PhoneMode({ form, onSelect, onPayCard }) {
   const { t } = useTranslation('transfer');
   const getErrorText = useErrorText();
   const [isContactsOpen, setIsContactsOpen] = useState(false);
+  const fieldRef = useRef(null);
   const { error } = form.lookup;
   const isNumberRefused = error?.status === 422;
   return (
     <>
       <PhoneField
+        ref={fieldRef}
         value={form.text}
         onChangeText={form.setText}
         isSubmitted={form.isSubmitted}
@@ -90,6 +93,12 @@ export function PhoneMode({ form, onSelect, onPayCard }) {
         />
       </RowGroup>
       {!form.isComplete && <RecentRecipients onSelect={onSelect} />}
+      <ContactPickerSheet
+        isVisible={isContactsOpen}
+        onClose={() => setIsContactsOpen(false)}
+        onSelect={({ phone }) => form.setText(formatPhoneInput(phone))}
+        onTypeNumber={() => fieldRef.current.focus()}
+      />
     </>
   );
 }
