@@ -4,7 +4,7 @@ from collections.abc import Iterable, Iterator
 from contextlib import contextmanager
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 
 from zumrud.clock import get_current_time, get_day_start
 from zumrud.database import db
@@ -23,10 +23,24 @@ NEXT_STATUSES = {
     TransactionStatus.COMPLETED: {TransactionStatus.REVERSED},
 }
 
+# Built once, because every payment runs them.
+SELECT_BY_IDEMPOTENCY_KEY = (
+    select(Transaction)
+    .filter_by(user_id=bindparam("user_id"), idempotency_key=bindparam("idempotency_key"))
+    .execution_options(populate_existing=True)
+)
+SUM_AMOUNTS_SINCE = select(func.coalesce(func.sum(Transaction.amount_minor), 0)).where(
+    Transaction.user_id == bindparam("user_id"),
+    Transaction.created_at >= bindparam("start_time"),
+    Transaction.type.in_(bindparam("types", expanding=True)),
+    Transaction.status != TransactionStatus.FAILED,
+    Transaction.status != TransactionStatus.REVERSED,
+)
+
 
 def find_by_idempotency_key(user_id: UUID, idempotency_key: UUID | None) -> Transaction | None:
-    query = select(Transaction).filter_by(user_id=user_id, idempotency_key=idempotency_key)
-    return db.session.scalar(query.execution_options(populate_existing=True))
+    parameters = {"user_id": user_id, "idempotency_key": idempotency_key}
+    return db.session.scalar(SELECT_BY_IDEMPOTENCY_KEY, parameters)
 
 
 def find_first_attempt(draft: Transaction) -> Transaction | None:
@@ -103,10 +117,6 @@ def complete_credit(
 
 def sum_amounts_today(user_id: UUID, types: Iterable[TransactionType]) -> int:
     """Sum the pending and completed transactions of `types` since midnight, without fees."""
-    query = select(func.coalesce(func.sum(Transaction.amount_minor), 0)).where(
-        Transaction.user_id == user_id,
-        Transaction.created_at >= get_day_start(get_current_time()),
-        Transaction.type.in_(types),
-        Transaction.status.in_([TransactionStatus.PENDING, TransactionStatus.COMPLETED]),
-    )
-    return int(db.session.scalars(query).one())
+    start_time = get_day_start(get_current_time())
+    parameters = {"user_id": user_id, "start_time": start_time, "types": list(types)}
+    return int(db.session.scalars(SUM_AMOUNTS_SINCE, parameters).one())
