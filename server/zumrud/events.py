@@ -17,6 +17,7 @@ class Topic(StrEnum):
     NOTIFICATIONS = "notifications"
     PAYEES = "payees"
     PROFILE = "profile"
+    RECOVERY = "recovery"
     SAVED_CARDS = "savedCards"
     SESSION = "session"
     SUPPORT = "support"

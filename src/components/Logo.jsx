@@ -5,7 +5,7 @@ import { fixedColors } from '../constants/colors';
 import { Text } from './Text';
 
 // The points and opacity of each facet in assets/logo.svg.
-const FACETS = [
+export const LOGO_FACETS = [
   ['32,2 68,2 60,21 40,21', 0.85],
   ['68,2 90,24 71,32 60,21', 0.65],
   ['90,24 90,76 71,68 71,32', 0.5],
@@ -20,7 +20,7 @@ const FACETS = [
 export function LogoMark({ size, color = fixedColors.brand }) {
   return (
     <Svg aria-hidden width={size} height={size} viewBox="0 0 100 100">
-      {FACETS.map(([points, opacity]) => (
+      {LOGO_FACETS.map(([points, opacity]) => (
         <Polygon key={points} points={points} fill={color} opacity={opacity} />
       ))}
     </Svg>

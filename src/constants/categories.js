@@ -1,10 +1,13 @@
 import Building2 from 'lucide-react-native/icons/building-2';
 import CarTaxiFront from 'lucide-react-native/icons/car-taxi-front';
 import Clapperboard from 'lucide-react-native/icons/clapperboard';
+import Droplets from 'lucide-react-native/icons/droplets';
+import Flame from 'lucide-react-native/icons/flame';
 import Fuel from 'lucide-react-native/icons/fuel';
 import Globe from 'lucide-react-native/icons/globe';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
+import Heater from 'lucide-react-native/icons/heater';
 import Landmark from 'lucide-react-native/icons/landmark';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import Phone from 'lucide-react-native/icons/phone';
@@ -19,6 +22,7 @@ import Tv from 'lucide-react-native/icons/tv';
 import Utensils from 'lucide-react-native/icons/utensils';
 import Wifi from 'lucide-react-native/icons/wifi';
 import Wrench from 'lucide-react-native/icons/wrench';
+import Zap from 'lucide-react-native/icons/zap';
 
 /** Names are at `merchantCategories.<key>.one` and `.many` in the common namespace. */
 export const MERCHANT_CATEGORY_ICONS = {
@@ -51,3 +55,14 @@ export const BILLER_CATEGORY_STYLES = {
   education: { icon: GraduationCap, tone: 'accent' },
   charity: { icon: HeartHandshake, tone: 'accent' },
 };
+
+const UTILITY_STYLES = {
+  electricity: { icon: Zap, tone: 'warning' },
+  gas: { icon: Flame, tone: 'info' },
+  water: { icon: Droplets, tone: 'info' },
+  heating: { icon: Heater, tone: 'warning' },
+};
+
+/** Returns the `{ icon, tone }` of a biller's icon tile. */
+export const getBillerStyle = (biller) =>
+  UTILITY_STYLES[biller.utility_kind] ?? BILLER_CATEGORY_STYLES[biller.category];

@@ -48,8 +48,8 @@ export function HomeScreen({ navigation }) {
               <Notice
                 tone="danger"
                 message={t('paymentsLocked')}
-                actionLabel={t('getHelp')}
-                onAction={() => navigation.navigate('Support')}
+                actionLabel={t('details')}
+                onAction={() => navigation.navigate('Verification')}
               />
             )}
             <BalancePanel
