@@ -1,0 +1,34 @@
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { chooseHomeRegion, fitRegion, isInView } from './regions';
+
+const ANIMATION_MS = 300;
+
+/** Tracks the region in view. It returns home when a position arrives or no point is in view. */
+export function useMapCamera({ points, position, selectedPoint, size }) {
+  const mapRef = useRef(null);
+  const durationMs = useReducedMotion() ? 1 : ANIMATION_MS;
+  const [initialRegion] = useState(() =>
+    selectedPoint ? fitRegion([selectedPoint], size) : chooseHomeRegion(points, position, size),
+  );
+  const [region, setRegion] = useState(initialRegion);
+
+  const moveTo = (nextRegion) => mapRef.current.animateToRegion(nextRegion, durationMs);
+  const moveHome = () => moveTo(chooseHomeRegion(points, position, size));
+
+  const revealPoints = useEffectEvent(() => {
+    if (points.length > 0 && !points.some((point) => isInView(point, region, size))) moveHome();
+  });
+  useEffect(() => revealPoints(), [points]);
+
+  const hasPosition = Boolean(position);
+  const hadPositionRef = useRef(hasPosition);
+  const revealPosition = useEffectEvent(() => {
+    if (hasPosition && !hadPositionRef.current && !selectedPoint) moveHome();
+    hadPositionRef.current = hasPosition;
+  });
+  useEffect(() => revealPosition(), [hasPosition]);
+
+  return { mapRef, initialRegion, region, setRegion, moveTo, moveHome };
+}
