@@ -1,1 +1,5 @@
-export const cardReadyRoutes = {};
+import { CardReadyScreen } from './CardReadyScreen';
+
+export const cardReadyRoutes = {
+  CardReady: { component: CardReadyScreen, options: { gestureEnabled: false } },
+};

@@ -1,0 +1,73 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+
+import { Badge, Button, Screen } from '../../components';
+import { useTheme } from '../../context/ThemeContext';
+import { useErrorText } from '../../hooks/useErrorText';
+import { useAccount } from '../../services/account';
+import { useIssueCard } from '../../services/cardIssuing';
+import { SupportButton } from '../Verification/CheckParts';
+import { CardPresentation } from './CardPresentation';
+
+const BENEFITS = ['free', 'cashback', 'data'];
+
+function IssuedCard({ card, onGoHome }) {
+  const { t } = useTranslation('kyc');
+  const footer = (
+    <>
+      <Button label={t('cardReady.goHome')} variant="secondary" onPress={onGoHome} />
+    </>
+  );
+  return (
+    <Screen footer={footer}>
+      <CardPresentation
+        card={card}
+        title={t('cardReady.issued.title')}
+        description={t('cardReady.issued.description')}
+      >
+        {BENEFITS.map((name) => (
+          <Badge key={name} label={t(`cardReady.benefits.${name}`)} />
+        ))}
+      </CardPresentation>
+    </Screen>
+  );
+}
+
+function IssuingFailure({ error, onRetry }) {
+  const { t } = useTranslation('kyc');
+  const getErrorText = useErrorText();
+  const footer = (
+    <>
+      <Button label={t('common:actions.retry')} onPress={onRetry} />
+      <SupportButton />
+    </>
+  );
+  return (
+    <Screen footer={footer}>
+      <CardPresentation title={t('cardReady.failedTitle')} description={getErrorText(error)} />
+    </Screen>
+  );
+}
+
+export function CardReadyScreen({ navigation }) {
+  const { t } = useTranslation('kyc');
+  const { colors } = useTheme();
+  const { mutate: issueCard, data: issuedCard, error, failureCount } = useIssueCard();
+  const card = useAccount().data?.card ?? issuedCard;
+
+  useEffect(() => issueCard(), [issueCard]);
+
+  if (card) return <IssuedCard card={card} onGoHome={() => navigation.popTo('Tabs')} />;
+  if (error) return <IssuingFailure error={error} onRetry={issueCard} />;
+  return (
+    <Screen>
+      <CardPresentation
+        title={t('cardReady.issuing.title')}
+        description={t(`cardReady.issuing.${failureCount ? 'retrying' : 'description'}`)}
+      >
+        <ActivityIndicator aria-label={t('common:states.loading')} color={colors.accent} />
+      </CardPresentation>
+    </Screen>
+  );
+}

@@ -1,0 +1,4 @@
+import { RecoveryScreen } from './RecoveryScreen';
+import { RecoverySelfieScreen } from './RecoverySelfieScreen';
+
+export const recoveryRoutes = { Recovery: RecoveryScreen, RecoverySelfie: RecoverySelfieScreen };

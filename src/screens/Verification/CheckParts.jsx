@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, View } from 'react-native';
+
+import { Button, Text } from '../../components';
+import { useTheme } from '../../context/ThemeContext';
+import { useIsOnline } from '../../hooks/useIsOnline';
+
+export function SupportButton({ variant = 'secondary' }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Button
+      label={t('actions.contactSupport')}
+      variant={variant}
+      onPress={() => navigation.navigate('Support')}
+    />
+  );
+}
+
+export function AttemptsLeft({ count }) {
+  const { t } = useTranslation('kyc');
+  return (
+    <Text variant="small" tone="muted" className="text-center">
+      {t('attemptsLeft', { count })}
+    </Text>
+  );
+}
+
+export function WaitingIndicator() {
+  const { t } = useTranslation('kyc');
+  const { colors } = useTheme();
+  const isOnline = useIsOnline();
+  return (
+    <View className="flex-row items-center gap-2.5 self-center rounded-full bg-surface px-4 py-2.5">
+      <ActivityIndicator aria-hidden color={colors.info} />
+      <Text variant="small" weight="medium" className="shrink">
+        {t(isOnline ? 'waiting.online' : 'waiting.offline')}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,86 @@
+import { useNavigation } from '@react-navigation/native';
+import { FormikProvider, useFormik } from 'formik';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, ErrorNotice, StepScreen } from '../../components';
+import { useAdapters } from '../../context/AdaptersContext';
+import { useSession } from '../../features/session/SessionContext';
+import { useSaveIdentityDetails, useVerification } from '../../services/kyc';
+import { deleteDetailsDraft, readDetailsDraft, writeDetailsDraft } from './detailsDraft';
+import { detailsSchema, EMPTY_DETAILS } from './detailsSchema';
+import { IdDetailsFields } from './IdDetailsFields';
+import { useOnboardingStep } from './useOnboardingStep';
+
+function IdDetailsForm({ initialValues, screenProps }) {
+  const { t } = useTranslation('kyc');
+  const navigation = useNavigation();
+  const { secureStore } = useAdapters();
+  const { token } = useSession();
+  const saveDetails = useSaveIdentityDetails();
+
+  function handleSaved({ details }, { resetForm }) {
+    resetForm({ values: details });
+    deleteDetailsDraft(secureStore);
+    navigation.navigate('PhotoChecklist');
+  }
+  const formik = useFormik({
+    initialValues,
+    validationSchema: detailsSchema,
+    validateOnMount: true,
+    onSubmit: async (values, helpers) =>
+      saveDetails.mutate(values, {
+        onSuccess: (verification) => handleSaved(verification, helpers),
+      }),
+  });
+
+  const { values, errors, dirty: isEdited } = formik;
+  useEffect(() => {
+    if (isEdited) writeDetailsDraft(secureStore, token, values);
+  }, [isEdited, secureStore, token, values]);
+
+  const footer = (
+    <>
+      <ErrorNotice error={saveDetails.error} />
+      <Button
+        label={t('common:actions.continue')}
+        isDisabled={Boolean(values.birth_date && errors.birth_date)}
+        isLoading={saveDetails.isPending}
+        onPress={formik.submitForm}
+      />
+    </>
+  );
+  return (
+    <StepScreen {...screenProps} footer={footer}>
+      <FormikProvider value={formik}>
+        <IdDetailsFields />
+      </FormikProvider>
+    </StepScreen>
+  );
+}
+
+export function IdDetailsScreen({ leading }) {
+  const { t } = useTranslation('kyc');
+  const { secureStore } = useAdapters();
+  const { token } = useSession();
+  const savedDetails = useVerification().data.details;
+  const [draft, setDraft] = useState(undefined);
+  const screenProps = {
+    step: useOnboardingStep(2),
+    title: t('details.title'),
+    subtitle: t('details.subtitle'),
+    leading,
+  };
+
+  useEffect(() => {
+    readDetailsDraft(secureStore, token).then(setDraft, () => setDraft(null));
+  }, [secureStore, token]);
+
+  if (draft === undefined) return <StepScreen {...screenProps} />;
+  return (
+    <IdDetailsForm
+      initialValues={draft ?? savedDetails ?? EMPTY_DETAILS}
+      screenProps={screenProps}
+    />
+  );
+}
