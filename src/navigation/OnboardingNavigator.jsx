@@ -1,6 +1,15 @@
-import { Screen } from '../components';
+import { recoveryRoutes } from '../screens/Recovery/routes';
+import { supportRoutes } from '../screens/Support/routes';
+import { verificationRoutes } from '../screens/Verification/routes';
 import { StackNavigator } from './StackNavigator';
 
+const ONBOARDING_ROUTES = {
+  ...verificationRoutes,
+  ...recoveryRoutes,
+  ...supportRoutes,
+};
+
+/** From the SMS code to the first passcode. The server's state decides where it resumes. */
 export function OnboardingNavigator() {
-  return <StackNavigator routes={{ Start: Screen }} />;
+  return <StackNavigator routes={ONBOARDING_ROUTES} initialRouteName="Verification" />;
 }

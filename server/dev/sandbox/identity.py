@@ -6,11 +6,13 @@ from uuid import UUID
 
 from flask import Flask, abort, current_app, request
 
+from dev import applicants
 from dev.sandbox.accounts import get_user_by_phone
 from dev.sandbox.controls import Phone, get_api_app, register_control, register_table
 from dev.sandbox.providers import create_provider_blueprint, send_webhook
 from dev.sandbox.store import Collection, Record
 from zumrud.kyc import service
+from zumrud.sessions.service import create_session_token
 
 APPROVAL_DELAY_SECONDS = 2.5
 WEBHOOK_PATHS = {
@@ -132,3 +134,15 @@ def reset_identity_attempts(phone: Phone) -> None:
     """Do what staff do with `flask kyc reset-attempts`."""
     with get_api_app().app_context():
         service.reset_attempts(get_user_by_phone(phone))
+
+
+@register_control("Identity")
+def create_applicant(
+    phone: Phone, last_step: applicants.Step = "sms_code", personal_code: str = ""
+) -> Record:
+    """Sign in by SMS and complete verification up to last_step. The user's checks are held."""
+    with get_api_app().app_context():
+        session = applicants.create_sms_session(phone)
+        identity_holds.put(str(session.user_id), {})
+        applicants.complete_steps(session, last_step, personal_code)
+        return {"user_id": session.user_id, "phone": phone, "token": create_session_token(session)}

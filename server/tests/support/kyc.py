@@ -7,19 +7,17 @@ import pytest
 from PIL import Image
 from sqlalchemy import select
 
+from dev.applicants import create_sms_session
 from dev.sandbox.identity import identity_holds
 from dev.sandbox.storage import start_s3_server
 from dev.settings import build_settings
 from tests.support.auth import create_client
 from tests.support.builders import generate_phone
 from tests.support.clients import ApiClient
-from zumrud.auth.service import create_user
-from zumrud.clock import get_current_time
 from zumrud.database import db
-from zumrud.localization import Language
 from zumrud.notifications.models import Notification
 from zumrud.providers.storage import StorageClient
-from zumrud.sessions.service import create_session, create_session_token
+from zumrud.sessions.service import create_session_token
 from zumrud.users.models import User
 
 ID_CARD_PHOTOS = ("id_front", "id_back", "selfie")
@@ -69,17 +67,15 @@ class Applicant:
         return self.put_photo("/recovery/selfie", data)
 
 
-def build_sms_session(user):
+def build_applicant(phone=None):
     """Return an applicant whose new session has passed only the SMS code."""
-    session = create_session(user)
-    session.sms_verified_at = get_current_time()
-    db.session.commit()
-    identity_holds.put(str(user.id), {})
-    return Applicant(user, create_client(create_session_token(session)))
+    session = create_sms_session(phone or generate_phone())
+    identity_holds.put(str(session.user_id), {})
+    return Applicant(session.user, create_client(create_session_token(session)))
 
 
-def build_applicant():
-    return build_sms_session(create_user(generate_phone(), Language.EN, "2027-01"))
+def build_sms_session(user):
+    return build_applicant(user.phone)
 
 
 def build_pending_applicant(**fields):

@@ -4,6 +4,7 @@ import { ActivityIndicator } from 'react-native';
 
 import { Badge, Button, Screen } from '../../components';
 import { useTheme } from '../../context/ThemeContext';
+import { AddToWalletButton } from '../../features/wallet/AddToWalletButton';
 import { useErrorText } from '../../hooks/useErrorText';
 import { useAccount } from '../../services/account';
 import { useIssueCard } from '../../services/cardIssuing';
@@ -16,6 +17,7 @@ function IssuedCard({ card, onGoHome }) {
   const { t } = useTranslation('kyc');
   const footer = (
     <>
+      <AddToWalletButton variant="primary" />
       <Button label={t('cardReady.goHome')} variant="secondary" onPress={onGoHome} />
     </>
   );

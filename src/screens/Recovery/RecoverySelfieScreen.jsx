@@ -13,7 +13,7 @@ export function RecoverySelfieScreen({ navigation }) {
   const expiryText = isSmsCodeExpired ? getErrorText(upload.error) : null;
   useEffect(() => {
     if (!expiryText) return;
-    showToast({ kind: 'error', title: expiryText });
+    showToast({ kind: 'warning', title: expiryText });
     navigation.popToTop();
   }, [expiryText, navigation]);
 

@@ -12,20 +12,20 @@ import { detailsSchema, EMPTY_DETAILS } from './detailsSchema';
 import { IdDetailsFields } from './IdDetailsFields';
 import { useOnboardingStep } from './useOnboardingStep';
 
-function IdDetailsForm({ initialValues, screenProps }) {
+function IdDetailsForm({ draft, screenProps }) {
   const { t } = useTranslation('kyc');
   const navigation = useNavigation();
   const { secureStore } = useAdapters();
   const { token } = useSession();
+  const savedDetails = useVerification().data.details ?? EMPTY_DETAILS;
   const saveDetails = useSaveIdentityDetails();
 
   function handleSaved({ details }, { resetForm }) {
     resetForm({ values: details });
-    deleteDetailsDraft(secureStore);
     navigation.navigate('PhotoChecklist');
   }
   const formik = useFormik({
-    initialValues,
+    initialValues: draft ?? savedDetails,
     validationSchema: detailsSchema,
     validateOnMount: true,
     onSubmit: async (values, helpers) =>
@@ -34,10 +34,12 @@ function IdDetailsForm({ initialValues, screenProps }) {
       }),
   });
 
-  const { values, errors, dirty: isEdited } = formik;
+  const { values, errors } = formik;
+  const isSaved = Object.keys(values).every((name) => values[name] === savedDetails[name]);
   useEffect(() => {
-    if (isEdited) writeDetailsDraft(secureStore, token, values);
-  }, [isEdited, secureStore, token, values]);
+    if (isSaved) deleteDetailsDraft(secureStore);
+    else writeDetailsDraft(secureStore, token, values);
+  }, [isSaved, secureStore, token, values]);
 
   const footer = (
     <>
@@ -63,7 +65,6 @@ export function IdDetailsScreen({ leading }) {
   const { t } = useTranslation('kyc');
   const { secureStore } = useAdapters();
   const { token } = useSession();
-  const savedDetails = useVerification().data.details;
   const [draft, setDraft] = useState(undefined);
   const screenProps = {
     step: useOnboardingStep(2),
@@ -77,10 +78,5 @@ export function IdDetailsScreen({ leading }) {
   }, [secureStore, token]);
 
   if (draft === undefined) return <StepScreen {...screenProps} />;
-  return (
-    <IdDetailsForm
-      initialValues={draft ?? savedDetails ?? EMPTY_DETAILS}
-      screenProps={screenProps}
-    />
-  );
+  return <IdDetailsForm draft={draft} screenProps={screenProps} />;
 }
