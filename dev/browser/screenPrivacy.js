@@ -1,1 +1,5 @@
-export const screenPrivacy = {};
+// A browser has no app switcher.
+export const screenPrivacy = {
+  enable: async () => {},
+  disable: async () => {},
+};

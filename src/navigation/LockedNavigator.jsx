@@ -1,7 +1,18 @@
+import { ForgotPasscodeScreen } from '../screens/Auth/ForgotPasscodeScreen';
+import { RecoveryCodeScreen } from '../screens/Auth/RecoveryCodeScreen';
+import { RecoveryPasscodeScreen } from '../screens/Auth/RecoveryPasscodeScreen';
 import { UnlockScreen } from '../screens/Auth/UnlockScreen';
 import { supportRoutes } from '../screens/Support/routes';
 import { StackNavigator } from './StackNavigator';
 
+const ROUTES = {
+  Unlock: UnlockScreen,
+  ForgotPasscode: ForgotPasscodeScreen,
+  RecoveryCode: RecoveryCodeScreen,
+  RecoveryPasscode: RecoveryPasscodeScreen,
+  ...supportRoutes,
+};
+
 export function LockedNavigator() {
-  return <StackNavigator routes={{ Unlock: UnlockScreen, ...supportRoutes }} />;
+  return <StackNavigator routes={ROUTES} />;
 }

@@ -3,6 +3,8 @@ import { View } from 'react-native';
 
 import { CoverContext } from '../context/CoverContext';
 import { useSession } from '../features/session/SessionContext';
+import { useRefetchAfterOfflineUnlock } from '../features/session/useRefetchAfterOfflineUnlock';
+import { BiometricOfferNavigator } from './BiometricOfferNavigator';
 import { LockedNavigator } from './LockedNavigator';
 import { MainNavigator } from './MainNavigator';
 import { NavigationRoot } from './NavigationRoot';
@@ -13,28 +15,34 @@ const COVER_NAVIGATORS = {
   signedOut: SignedOutNavigator,
   onboarding: OnboardingNavigator,
   locked: LockedNavigator,
+  biometricOffer: BiometricOfferNavigator,
 };
 
 /** The app stays mounted below the lock screen, so that unlocking returns to the same screen. */
 export function RootNavigator() {
-  const { status } = useSession();
-  const [hasBeenUnlocked, setHasBeenUnlocked] = useState(false);
-  if (status === 'unlocked' && !hasBeenUnlocked) setHasBeenUnlocked(true);
-  const CoverNavigator = COVER_NAVIGATORS[status];
+  const { status, biometricOffer, isCardReadyDue } = useSession();
+  const coverName = biometricOffer ? 'biometricOffer' : status;
+  const CoverNavigator = COVER_NAVIGATORS[coverName];
+  // Null until the first unlock, so that a locked launch mounts no account screen.
+  const [initialRouteName, setInitialRouteName] = useState(null);
+  if (!CoverNavigator && !initialRouteName) {
+    setInitialRouteName(isCardReadyDue ? 'CardReady' : 'Tabs');
+  }
+  useRefetchAfterOfflineUnlock();
 
   return (
     <>
-      {hasBeenUnlocked && (
+      {initialRouteName && (
         <View className={CoverNavigator ? 'hidden' : 'flex-1'}>
           <CoverContext value={Boolean(CoverNavigator)}>
             <NavigationRoot>
-              <MainNavigator />
+              <MainNavigator initialRouteName={initialRouteName} />
             </NavigationRoot>
           </CoverContext>
         </View>
       )}
       {CoverNavigator && (
-        <NavigationRoot key={status}>
+        <NavigationRoot key={coverName}>
           <CoverNavigator />
         </NavigationRoot>
       )}

@@ -1,6 +1,27 @@
-import { Screen } from '../components';
+import { useSession } from '../features/session/SessionContext';
+import { CodeScreen } from '../screens/Auth/CodeScreen';
+import { PhoneScreen } from '../screens/Auth/PhoneScreen';
+import { REVOCATION_STYLES, SessionEndedScreen } from '../screens/Auth/SessionEndedScreen';
+import { SignInDraftProvider } from '../screens/Auth/SignInDraft';
+import { WelcomeScreen } from '../screens/Auth/WelcomeScreen';
 import { StackNavigator } from './StackNavigator';
 
+const ROUTES = {
+  Welcome: WelcomeScreen,
+  SessionEnded: SessionEndedScreen,
+  Phone: PhoneScreen,
+  Code: CodeScreen,
+};
+
 export function SignedOutNavigator() {
-  return <StackNavigator routes={{ Start: Screen }} />;
+  const { revocation } = useSession();
+  const revocationStyle = REVOCATION_STYLES[revocation?.reason];
+  return (
+    <SignInDraftProvider initialPhone={revocationStyle?.isPhoneKept ? revocation.phone : ''}>
+      <StackNavigator
+        routes={ROUTES}
+        initialRouteName={revocationStyle ? 'SessionEnded' : 'Welcome'}
+      />
+    </SignInDraftProvider>
+  );
 }

@@ -13,6 +13,7 @@ from dev.sandbox import (  # noqa: F401
     mail,
     processor,
     purchases,
+    sign_in,
     sms,
     terminals,
     three_d_secure,

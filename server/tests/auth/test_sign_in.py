@@ -4,7 +4,6 @@ import pytest
 
 from dev.sandbox.accounts import get_user_by_phone
 from tests.support.auth import (
-    TERMS_VERSION,
     get_newest_code,
     get_wrong_code,
     send_code,
@@ -12,6 +11,7 @@ from tests.support.auth import (
 )
 from tests.support.builders import PASSCODE_APPROVAL, build_cardholder
 from tests.support.clients import run_in_parallel
+from zumrud.auth.service import TERMS_VERSION
 from zumrud.clock import get_current_time
 from zumrud.ledger.service import get_account
 

@@ -6,8 +6,6 @@ from dev.sandbox.sms import sms_messages
 from tests.support.builders import WRONG_PASSCODE_APPROVAL
 from tests.support.clients import ApiClient
 
-TERMS_VERSION = "2027-01"
-
 
 def create_client(token=None):
     return ApiClient(current_app._get_current_object(), token)
@@ -26,7 +24,7 @@ def get_wrong_code(phone):
 
 
 def build_sign_in_body(phone, code, **fields):
-    return {"phone": phone, "code": code, "terms_version": TERMS_VERSION} | fields
+    return {"phone": phone, "code": code} | fields
 
 
 def verify_code(phone, code, **fields):

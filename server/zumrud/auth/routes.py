@@ -71,9 +71,10 @@ def unlock_session(body: dict[str, Any]) -> dict[str, Any]:
 
 
 @blueprint.post("/lock", access=Access.ANY_SESSION)
-@blueprint.response(204)
-def lock_session() -> None:
+@blueprint.response(200, SessionSchema)
+def lock_session() -> dict[str, Any]:
     service.lock_session(get_current_session())
+    return service.describe_session(get_current_session())
 
 
 @blueprint.post("/passcode", access=Access.ONBOARDING)

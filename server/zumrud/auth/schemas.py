@@ -3,7 +3,7 @@ from typing import Any
 from marshmallow import Schema, ValidationError, fields, post_load, validates_schema
 
 from zumrud.auth.approval import Approval
-from zumrud.fields import Month, PhoneNumber, SixDigitCode, Text
+from zumrud.fields import PhoneNumber, SixDigitCode, Text
 from zumrud.localization import Language
 from zumrud.sessions.models import SessionState
 
@@ -55,7 +55,7 @@ class SmsCodeSchema(Schema):
 
 
 class SignInRequestSchema(SmsCodeRequestSchema, SmsCodeSchema):
-    terms_version = Month(required=True)
+    """`language` becomes a new user's language."""
 
 
 class SignInSchema(Schema):

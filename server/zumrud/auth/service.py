@@ -23,6 +23,9 @@ from zumrud.sessions.service import (
 )
 from zumrud.users.models import User
 
+# The version of the page at GET /terms, which a user accepts by signing up.
+TERMS_VERSION = "2027-01"
+
 
 def describe_session(session: UserSession) -> dict[str, Any]:
     user = session.user
@@ -39,10 +42,10 @@ def describe_session(session: UserSession) -> dict[str, Any]:
     }
 
 
-def sign_in(phone: str, code: str, language: Language, terms_version: str) -> UserSession:
+def sign_in(phone: str, code: str, language: Language) -> UserSession:
     """Start an untrusted session. It changes nothing on an existing user."""
     consume_sms_code(phone, code)
-    user = lock_user_by_phone(phone) or create_user(phone, language, terms_version)
+    user = lock_user_by_phone(phone) or create_user(phone, language)
     session = create_session(user)
     session.sms_verified_at = get_current_time()
     db.session.commit()
@@ -54,8 +57,8 @@ def lock_user_by_phone(phone: str) -> User | None:
     return db.session.scalar(query.execution_options(populate_existing=True))
 
 
-def create_user(phone: str, language: Language, terms_version: str) -> User:
-    user = User(phone=phone, language=language, terms_version=terms_version)
+def create_user(phone: str, language: Language) -> User:
+    user = User(phone=phone, language=language, terms_version=TERMS_VERSION)
     db.session.add(user)
     db.session.flush()
     open_account(user.id)

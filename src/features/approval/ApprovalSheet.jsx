@@ -2,9 +2,9 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, ErrorNotice, PasscodePad, Sheet, Text } from '../../components';
-import { useErrorText } from '../../hooks/useErrorText';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useBiometricApproval } from './useBiometricApproval';
+import { isLockingError, usePasscodeErrorText } from './usePasscodeErrorText';
 
 /**
  * Shows `children` for review, gets the passcode or biometric credential, and awaits
@@ -25,7 +25,7 @@ export function ApprovalSheet({
   children,
 }) {
   const { t } = useTranslation();
-  const getErrorText = useErrorText();
+  const getErrorText = usePasscodeErrorText();
   const isOnline = useIsOnline();
   const biometric = useBiometricApproval();
   const [isPasscodeShown, setIsPasscodeShown] = useState(false);
@@ -42,7 +42,7 @@ export function ApprovalSheet({
     try {
       await action();
     } catch (requestError) {
-      setError(requestError);
+      setError(isLockingError(requestError) ? null : requestError);
       setIsPasscodeShown(
         ['wrong_passcode', 'invalid_biometric_credential'].includes(requestError.code) || !children,
       );
@@ -83,7 +83,7 @@ export function ApprovalSheet({
         </Text>
         <PasscodePad
           onComplete={(passcode) => runExclusively(() => onApprove({ passcode }))}
-          errorText={error && getErrorText(error)}
+          errorText={getErrorText(error)}
           errorKey={error}
           isDisabled={isSubmitting}
           extraKey={

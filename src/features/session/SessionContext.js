@@ -2,9 +2,5 @@ import { createContext, use } from 'react';
 
 export const SessionContext = createContext(null);
 
-/**
- * Returns `{ status, token, session, signOutReason, startSession, applySession, refreshSession,
- * signOut }`. `status` is 'signedOut', 'onboarding', 'locked' or 'unlocked'. `session` is the
- * server's description, or null when signed out.
- */
+/** Returns the state and the actions of `createSessionStore`. */
 export const useSession = () => use(SessionContext);

@@ -1,1 +1,3 @@
-export const authRoutes = {};
+import { ChangePasscodeScreen } from './ChangePasscodeScreen';
+
+export const authRoutes = { ChangePasscode: ChangePasscodeScreen };

@@ -1,0 +1,6 @@
+import { BiometricOfferScreen } from '../screens/Auth/BiometricOfferScreen';
+import { StackNavigator } from './StackNavigator';
+
+export function BiometricOfferNavigator() {
+  return <StackNavigator routes={{ BiometricOffer: BiometricOfferScreen }} />;
+}
