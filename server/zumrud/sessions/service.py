@@ -1,12 +1,13 @@
 """Creating, checking and revoking sessions."""
 
 from datetime import timedelta
+from functools import lru_cache
 from uuid import UUID
 
 from flask_jwt_extended import create_access_token, decode_token
 from flask_jwt_extended.exceptions import JWTExtendedException
 from jwt import PyJWTError
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from zumrud.clock import get_current_time
 from zumrud.database import db, run_after_commit
@@ -18,6 +19,8 @@ from zumrud.users.service import lock_user
 
 # Most requests skip the write, because the deadline moved less than this long ago.
 IDLE_DEADLINE_RESOLUTION = timedelta(seconds=30)
+
+SELECT_SESSION = select(UserSession).where(UserSession.id == bindparam("session_id"))
 
 
 def create_session(user: User) -> UserSession:
@@ -32,12 +35,17 @@ def create_session_token(session: UserSession) -> str:
     return token
 
 
-def authenticate_token(token: str) -> UserSession:
+# A token never expires, so its session id can be cached. Each request still reads the row.
+@lru_cache(maxsize=10_000)
+def decode_session_id(token: str) -> UUID:
     try:
-        session_id = decode_token(token)["sub"]
+        return UUID(decode_token(token)["sub"])
     except (PyJWTError, JWTExtendedException, UnicodeError) as error:
         raise UnauthenticatedError from error
-    session = db.session.get(UserSession, UUID(session_id))
+
+
+def authenticate_token(token: str) -> UserSession:
+    session = db.session.scalar(SELECT_SESSION, {"session_id": decode_session_id(token)})
     if session is None:
         raise UnauthenticatedError
     if session.revocation_reason:
