@@ -4,11 +4,11 @@ from uuid import UUID
 
 from sqlalchemy import delete
 
+from zumrud.card_masking import mask_card_numbers
 from zumrud.clock import get_current_time
 from zumrud.database import db
 from zumrud.events import Topic, publish_change
 from zumrud.sessions.models import SessionState
-from zumrud.support.masking import mask_card_numbers
 from zumrud.support.models import Sender, SupportMessage, SupportTicket, TicketStatus
 
 MAX_TEXT_LENGTH = 2_000

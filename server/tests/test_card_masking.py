@@ -1,6 +1,6 @@
 import pytest
 
-from zumrud.support.masking import mask_card_numbers
+from zumrud.card_masking import mask_card_numbers
 
 
 @pytest.mark.parametrize(

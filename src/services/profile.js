@@ -1,0 +1,51 @@
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+
+import { api, readData } from './api';
+
+const PROFILE_KEY = ['profile'];
+const LANGUAGE_RETRY_COUNT = 5;
+
+const updatePreferences = (body) => readData(api.PATCH('/profile', { body }));
+
+/** @returns {import('@tanstack/react-query').UseQueryResult<import('./schema').components['schemas']['Profile']>} */
+export function useProfile() {
+  return useQuery({ queryKey: PROFILE_KEY, queryFn: () => readData(api.GET('/profile')) });
+}
+
+export function useSetFindable() {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (findable) => updatePreferences({ findable }),
+    onSuccess: (preferences) =>
+      queryClient.setQueryData(PROFILE_KEY, (profile) => profile && { ...profile, ...preferences }),
+  });
+}
+
+/** Sets the language of pushes and SMS. A change made offline is sent once the server answers. */
+export function useSetMessageLanguage() {
+  return useMutation({
+    mutationFn: (language) => updatePreferences({ language }),
+    networkMode: 'online',
+    retry: (failureCount, error) => error.isOutcomeUnknown && failureCount < LANGUAGE_RETRY_COUNT,
+    // Changes that share a scope are sent in order.
+    scope: { id: 'language' },
+  });
+}
+
+/** @returns {import('@tanstack/react-query').UseQueryResult<import('./schema').components['schemas']['ClosurePreview']>} */
+export function useClosurePreview() {
+  return useQuery({
+    // Under 'account', so that a change of the balance refreshes it.
+    queryKey: ['account', 'closure'],
+    queryFn: () => readData(api.GET('/account/closure')),
+    gcTime: 0,
+  });
+}
+
+export function useCloseAccount() {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (approval) => readData(api.POST('/account/closure', { body: { approval } })),
+    onError: () => queryClient.invalidateQueries({ queryKey: ['account', 'closure'] }),
+  });
+}
