@@ -1,1 +1,7 @@
-export const mobileTopUpRoutes = {};
+import { MobileNumberScreen } from './MobileNumberScreen';
+import { MobileTopUpScreen } from './MobileTopUpScreen';
+
+export const mobileTopUpRoutes = {
+  MobileTopUp: MobileTopUpScreen,
+  MobileNumber: MobileNumberScreen,
+};
