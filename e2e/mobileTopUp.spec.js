@@ -58,7 +58,10 @@ test('repeats the usual top-up in three taps, asking about a duplicate', async (
   });
 });
 
-test('tops up one of a contact’s mobiles, found in another spelling', async ({ phone, sandbox }) => {
+test('tops up one of a contact’s mobiles, found in another spelling', async ({
+  phone,
+  sandbox,
+}) => {
   const cardholder = await sandbox.createCardholder({ balance_minor: 5000 });
   await phone.signIn(cardholder);
   await startMobileTopUp(phone, '5');

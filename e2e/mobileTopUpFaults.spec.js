@@ -87,7 +87,11 @@ test('shows an operator’s reversal on the open receipt', async ({ phone, sandb
   await expectSettlement(sandbox, cardholder, NOT_PAID);
 });
 
-test('finds the receipt by key when the response is lost', async ({ phone, sandbox, cardholder }) => {
+test('finds the receipt by key when the response is lost', async ({
+  phone,
+  sandbox,
+  cardholder,
+}) => {
   const fault = { target: 'api', mode: 'timeout_after_success', path_contains: 'POST /payments' };
   await phone.tap('Continue');
   await sandbox.run('set_fault', fault);

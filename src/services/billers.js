@@ -1,10 +1,17 @@
-import { skipToken, useQuery } from '@tanstack/react-query';
+import { skipToken, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { api, readData } from './api';
 
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
 const CATALOG_STALE_TIME_MS = 60 * 60_000;
+
+const getBillKey = (billerId, subscriberNo) => ['payees', 'due', billerId, subscriberNo];
+
+function fetchBill(billerId, subscriberNo) {
+  const params = { path: { biller_id: billerId }, query: { subscriber_no: subscriberNo } };
+  return readData(api.GET('/billers/{biller_id}/due', { params }));
+}
 
 /** @returns {import('@tanstack/react-query').UseQueryResult<Schemas['Biller'][]>} */
 export function useBillers() {
@@ -21,12 +28,18 @@ export function useBillers() {
  * @returns {import('@tanstack/react-query').UseQueryResult<Schemas['Bill']>}
  */
 export function useAmountDue(billerId, subscriberNo) {
-  const params = { path: { biller_id: billerId }, query: { subscriber_no: subscriberNo } };
   return useQuery({
-    queryKey: ['payees', 'due', billerId, subscriberNo],
-    queryFn: subscriberNo
-      ? () => readData(api.GET('/billers/{biller_id}/due', { params }))
-      : skipToken,
+    queryKey: getBillKey(billerId, subscriberNo),
+    queryFn: subscriberNo ? () => fetchBill(billerId, subscriberNo) : skipToken,
+  });
+}
+
+/** Looks up an identifier as the user typed it, and caches the bill for `useAmountDue`. */
+export function useLookUpBill(billerId) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (text) => fetchBill(billerId, text),
+    onSuccess: (bill) => queryClient.setQueryData(getBillKey(billerId, bill.subscriber_no), bill),
   });
 }
 

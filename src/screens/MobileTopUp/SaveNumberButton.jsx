@@ -32,7 +32,11 @@ export function SaveNumberButton({ recipient: { phone, number, name, operator } 
   return (
     <>
       {number?.payee_id ? (
-        <IconButton icon={Settings2} label={t('manage')} onPress={() => openPayee(number.payee_id)} />
+        <IconButton
+          icon={Settings2}
+          label={t('manage')}
+          onPress={() => openPayee(number.payee_id)}
+        />
       ) : (
         <IconButton
           icon={BookmarkPlus}
