@@ -36,7 +36,6 @@ class PartnerCatalogSchema(Schema):
 class PartnerEarningsSchema(Schema):
     purchase_count = fields.Integer(required=True)
     earned_minor = fields.Integer(required=True)
-    month = fields.String(required=True)
     cashback_left_minor = fields.Integer(required=True)
 
 

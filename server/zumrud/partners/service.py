@@ -35,7 +35,6 @@ def build_partner_earnings(user_id: UUID, partner_id: UUID) -> dict[str, Any]:
     return {
         "purchase_count": purchase_count,
         "earned_minor": earned_minor,
-        "month": bonus_month.month,
         "cashback_left_minor": CASHBACK_CAP_MINOR - bonus_month.cashback_minor,
     }
 

@@ -1,1 +1,3 @@
-export const bonusesRoutes = {};
+import { RatesScreen } from './RatesScreen';
+
+export const bonusesRoutes = { BonusRates: RatesScreen };
