@@ -17,7 +17,7 @@ export function useCardFreeze(card) {
 
   async function toggleFreeze() {
     if (isFrozen) return setIsApprovalVisible(true);
-    // A rejected promise is reported even after the user has left the screen.
+    // Unlike a `mutate` callback, this reports a failure even after the user leaves the screen.
     try {
       await freezeCard.mutateAsync();
       playSuccessHaptic();

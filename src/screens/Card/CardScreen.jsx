@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import Globe from 'lucide-react-native/icons/globe';
 import Nfc from 'lucide-react-native/icons/nfc';
@@ -7,6 +8,7 @@ import { EmptyState, QueryView, RowGroup, Screen, Skeleton, SkeletonRows } from 
 import { useAccount } from '../../services/account';
 import { CardOverview } from './CardOverview';
 import { PaymentSwitchRow } from './PaymentSwitchRow';
+import { TransferLimitPanel } from './TransferLimitPanel';
 import { WalletRow } from './WalletRow';
 
 function CardSkeleton() {
@@ -21,9 +23,10 @@ function CardSkeleton() {
 
 export function CardScreen({ navigation }) {
   const { t } = useTranslation('card');
+  const queryClient = useQueryClient();
   const query = useAccount();
   return (
-    <Screen title={t('title')} onRefresh={query.refetch}>
+    <Screen title={t('title')} onRefresh={() => queryClient.refetchQueries({ type: 'active' })}>
       <QueryView query={query} skeleton={<CardSkeleton />}>
         {({ card }) =>
           card ? (
@@ -34,6 +37,7 @@ export function CardScreen({ navigation }) {
                 <PaymentSwitchRow card={card} name="online_enabled" icon={Globe} />
                 <PaymentSwitchRow card={card} name="contactless_enabled" icon={Nfc} />
               </RowGroup>
+              <TransferLimitPanel />
             </>
           ) : (
             <EmptyState

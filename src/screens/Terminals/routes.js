@@ -1,1 +1,3 @@
-export const terminalsRoutes = {};
+import { TerminalMapScreen } from './TerminalMapScreen';
+
+export const terminalsRoutes = { TerminalMap: TerminalMapScreen };
