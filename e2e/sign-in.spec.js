@@ -165,7 +165,7 @@ test('signs the old phone out when a new one unlocks', async ({ phone, secondPho
   await skipBiometrics(secondPhone);
 
   await expect(secondPhone.getBalance()).toHaveText('50.00 ₼');
-  await phone.expectText('You signed in on another phone');
+  await phone.expectText(/You signed in on another\sphone/);
   await phone.capture('auth-signed-in-elsewhere');
 });
 

@@ -53,7 +53,7 @@ export function PasscodePad({ onComplete, errorText, errorKey = errorText, extra
           ))}
         </View>
       </Shake>
-      <View className="min-h-12 justify-center px-4">
+      <View className="min-h-14 justify-center px-4">
         {Boolean(errorText) && digitCount === 0 && (
           <Text role="alert" variant="small" weight="medium" tone="danger" className="text-center">
             {errorText}

@@ -2,6 +2,7 @@ import { ForgotPasscodeScreen } from '../screens/Auth/ForgotPasscodeScreen';
 import { RecoveryCodeScreen } from '../screens/Auth/RecoveryCodeScreen';
 import { RecoveryPasscodeScreen } from '../screens/Auth/RecoveryPasscodeScreen';
 import { UnlockScreen } from '../screens/Auth/UnlockScreen';
+import { recoveryRoutes } from '../screens/Recovery/routes';
 import { supportRoutes } from '../screens/Support/routes';
 import { StackNavigator } from './StackNavigator';
 
@@ -10,6 +11,7 @@ const ROUTES = {
   ForgotPasscode: ForgotPasscodeScreen,
   RecoveryCode: RecoveryCodeScreen,
   RecoveryPasscode: RecoveryPasscodeScreen,
+  ...recoveryRoutes,
   ...supportRoutes,
 };
 

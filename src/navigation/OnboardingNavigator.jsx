@@ -1,3 +1,5 @@
+import { PasscodeSetupScreen } from '../screens/Auth/PasscodeSetupScreen';
+import { RecoveryPasscodeScreen } from '../screens/Auth/RecoveryPasscodeScreen';
 import { recoveryRoutes } from '../screens/Recovery/routes';
 import { supportRoutes } from '../screens/Support/routes';
 import { verificationRoutes } from '../screens/Verification/routes';
@@ -5,6 +7,8 @@ import { StackNavigator } from './StackNavigator';
 
 const ONBOARDING_ROUTES = {
   ...verificationRoutes,
+  PasscodeSetup: PasscodeSetupScreen,
+  RecoveryPasscode: RecoveryPasscodeScreen,
   ...recoveryRoutes,
   ...supportRoutes,
 };

@@ -5,6 +5,7 @@ import { CoverContext } from '../context/CoverContext';
 import { useSession } from '../features/session/SessionContext';
 import { useRefetchAfterOfflineUnlock } from '../features/session/useRefetchAfterOfflineUnlock';
 import { BiometricOfferNavigator } from './BiometricOfferNavigator';
+import { CoveredInputGuard } from './CoveredInputGuard';
 import { LockedNavigator } from './LockedNavigator';
 import { MainNavigator } from './MainNavigator';
 import { NavigationRoot } from './NavigationRoot';
@@ -44,6 +45,7 @@ export function RootNavigator() {
       {CoverNavigator && (
         <NavigationRoot key={coverName}>
           <CoverNavigator />
+          {initialRouteName && <CoveredInputGuard />}
         </NavigationRoot>
       )}
     </>

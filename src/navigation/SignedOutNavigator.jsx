@@ -1,8 +1,10 @@
+import { useState } from 'react';
+
 import { useSession } from '../features/session/SessionContext';
 import { CodeScreen } from '../screens/Auth/CodeScreen';
 import { PhoneScreen } from '../screens/Auth/PhoneScreen';
 import { REVOCATION_STYLES, SessionEndedScreen } from '../screens/Auth/SessionEndedScreen';
-import { SignInDraftProvider } from '../screens/Auth/SignInDraft';
+import { SignInDraftProvider, useSignInDraft } from '../screens/Auth/SignInDraft';
 import { WelcomeScreen } from '../screens/Auth/WelcomeScreen';
 import { StackNavigator } from './StackNavigator';
 
@@ -18,10 +20,13 @@ export function SignedOutNavigator() {
   const revocationStyle = REVOCATION_STYLES[revocation?.reason];
   return (
     <SignInDraftProvider initialPhone={revocationStyle?.isPhoneKept ? revocation.phone : ''}>
-      <StackNavigator
-        routes={ROUTES}
-        initialRouteName={revocationStyle ? 'SessionEnded' : 'Welcome'}
-      />
+      <SignInStack defaultRouteName={revocationStyle ? 'SessionEnded' : 'Welcome'} />
     </SignInDraftProvider>
   );
+}
+
+function SignInStack({ defaultRouteName }) {
+  const { sentCode } = useSignInDraft();
+  const [initialRouteName] = useState(sentCode ? 'Code' : defaultRouteName);
+  return <StackNavigator routes={ROUTES} initialRouteName={initialRouteName} />;
 }

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { StepScreen, Text } from '../../components';
+import { BackButton, StepScreen, Text } from '../../components';
 import { useSession } from '../../features/session/SessionContext';
 import { verifySmsCode } from '../../services/auth';
 import { formatPhoneNumber } from '../../utils/phone';
@@ -18,17 +18,24 @@ export function CodeScreen({ navigation }) {
     startSession(token, session);
   }
 
+  // After a restart this screen is first in the stack, and `popTo` then replaces it.
+  const changeNumber = () => navigation.popTo('Phone');
   const phone = formatPhoneNumber(sentCode.phone).replaceAll(' ', '\u00a0');
   const subtitle = (
     <>
       {`${t('code.sentTo', { phone })} `}
-      <Text role="link" weight="semibold" tone="accent" onPress={() => navigation.goBack()}>
+      <Text role="link" weight="semibold" tone="accent" onPress={changeNumber}>
         {t('common:actions.change')}
       </Text>
     </>
   );
   return (
-    <StepScreen step={1} title={t('code.title')} subtitle={subtitle}>
+    <StepScreen
+      step={1}
+      title={t('code.title')}
+      subtitle={subtitle}
+      leading={<BackButton onPress={changeNumber} />}
+    >
       <SmsCodeForm sentCode={sentCode} onResent={setSentCode} verifyCode={signIn} />
     </StepScreen>
   );

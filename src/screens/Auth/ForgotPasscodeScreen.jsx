@@ -1,7 +1,7 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import ScanFace from 'lucide-react-native/icons/scan-face';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useTranslation } from 'react-i18next';
 
 import { Button, ErrorNotice, Icon, ListRow, RowGroup, StepScreen } from '../../components';

@@ -4,12 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { PasscodePad, TextButton } from '../../components';
 import { usePasscodeErrorText } from '../../features/approval/usePasscodeErrorText';
 import { playSuccessHaptic } from '../../utils/haptics';
-import { findPasscodeWeakness } from '../../utils/passcode';
+import { findPasscodeWeakness, isWeakPasscode } from '../../utils/passcode';
 import { PasscodeLayout } from './PasscodeLayout';
 
 function findRefusal(passcode, currentPasscode) {
-  const weakness = findPasscodeWeakness(passcode);
-  if (weakness) return { code: `passcode_${weakness}` };
+  if (isWeakPasscode(passcode)) return { code: `passcode_${findPasscodeWeakness(passcode)}` };
   return passcode === currentPasscode ? { code: 'passcode_unchanged' } : null;
 }
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ErrorNotice, PhoneField, StepScreen } from '../../components';
+import { BackButton, Button, ErrorNotice, PhoneField, StepScreen } from '../../components';
 import { normalizePhoneNumber } from '../../utils/phone';
 import { useSignInDraft } from './SignInDraft';
 import { useSmsCodeSender } from './useSmsCodeSender';
@@ -30,6 +30,7 @@ export function PhoneScreen({ navigation }) {
   return (
     <StepScreen
       step={1}
+      leading={<BackButton onPress={() => navigation.popTo('Welcome')} />}
       title={t('phone.title')}
       subtitle={t('phone.subtitle')}
       footer={<Button label={t('phone.send')} isLoading={isSending} onPress={submitPhone} />}
@@ -39,7 +40,7 @@ export function PhoneScreen({ navigation }) {
         onChangeText={handleChangeText}
         isSubmitted={isSubmitted}
         hint={error ? undefined : t('phone.hint')}
-        autoFocus={navigation.isFocused()}
+        autoFocus
         autoComplete="tel"
         returnKeyType="done"
         onSubmitEditing={submitPhone}

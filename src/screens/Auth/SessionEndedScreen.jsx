@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components';
 import { useSession } from '../../features/session/SessionContext';
+import { useSignInDraft } from './SignInDraft';
 import { StatusScreen } from './StatusScreen';
 
 /** The revocation reasons that need explaining. `isPhoneKept` prefills the number. */
@@ -21,11 +22,21 @@ export function SessionEndedScreen({ navigation }) {
   const { t } = useTranslation('auth');
   const { reason } = useSession().revocation;
   const { icon, tone } = REVOCATION_STYLES[reason];
+  const { setPhoneText } = useSignInDraft();
+
+  function openWelcome() {
+    setPhoneText('');
+    navigation.replace('Welcome');
+  }
+
   const footer =
     reason === 'account_closed' ? (
-      <Button label={t('common:actions.done')} onPress={() => navigation.replace('Welcome')} />
+      <Button label={t('common:actions.done')} onPress={openWelcome} />
     ) : (
-      <Button label={t('sessionEnded.signIn')} onPress={() => navigation.navigate('Phone')} />
+      <>
+        <Button label={t('sessionEnded.signIn')} onPress={() => navigation.replace('Phone')} />
+        <Button label={t('common:actions.notNow')} variant="secondary" onPress={openWelcome} />
+      </>
     );
   return (
     <StatusScreen

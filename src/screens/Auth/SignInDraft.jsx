@@ -9,16 +9,16 @@ const RESUME_WINDOW_MS = 4 * 60_000;
 
 const SignInDraftContext = createContext(null);
 
-/** Returns `{ phoneText, setPhoneText, sentCode, setSentCode, isResumed }`. */
+/** Returns `{ phoneText, setPhoneText, sentCode, setSentCode }`. */
 export const useSignInDraft = () => use(SignInDraftContext);
 
 async function loadDraft(initialPhone) {
   const sentCode = JSON.parse(await AsyncStorage.getItem(STORAGE_KEY));
   if (sentCode && Date.now() < sentCode.resendAtMs + RESUME_WINDOW_MS) {
-    return { phoneText: formatPhoneInput(sentCode.phone), sentCode, isResumed: true };
+    return { phoneText: formatPhoneInput(sentCode.phone), sentCode };
   }
   await deleteStoredSmsCode();
-  return { phoneText: formatPhoneInput(initialPhone), sentCode: null, isResumed: false };
+  return { phoneText: formatPhoneInput(initialPhone), sentCode: null };
 }
 
 export const deleteStoredSmsCode = () => AsyncStorage.removeItem(STORAGE_KEY);

@@ -4,8 +4,8 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 
 import { Button, PasscodePad, Text, TextButton } from '../../components';
-import { checkConnectivity } from '../../features/connectivity/monitor';
 import { usePasscodeErrorText } from '../../features/approval/usePasscodeErrorText';
+import { checkConnectivity } from '../../features/connectivity/monitor';
 import { useSession } from '../../features/session/SessionContext';
 import { useCountdown } from '../../hooks/useCountdown';
 import { useIsOnline } from '../../hooks/useIsOnline';

@@ -7,7 +7,7 @@ import { gradients } from '../../constants/colors';
 const CARD_WIDTH = 312;
 // The size that the two tilted cards cover at full scale.
 const ARTWORK_WIDTH = 340;
-const ARTWORK_HEIGHT = 270;
+const ARTWORK_HEIGHT = 310;
 const SPECIMEN = { number: '•••• 4821', holderName: 'AYSEL MAMMADOVA', caption: '01/31' };
 
 /** Two tilted cards that shrink to the free space of the screen. */

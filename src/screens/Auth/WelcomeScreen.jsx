@@ -3,7 +3,7 @@ import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Coins from 'lucide-react-native/icons/coins';
 import Globe from 'lucide-react-native/icons/globe';
 import Wifi from 'lucide-react-native/icons/wifi';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { Trans, useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
@@ -12,7 +12,6 @@ import { LanguageSheet } from '../../features/language/LanguageSheet';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { LANGUAGE_NAMES } from '../../locales/i18n';
 import { getApiUrl } from '../../services/api';
-import { useSignInDraft } from './SignInDraft';
 import { WelcomeCards } from './WelcomeCards';
 
 const BENEFIT_ICONS = { cashback: Coins, data: Wifi, free: BadgeCheck };
@@ -20,14 +19,7 @@ const BENEFIT_ICONS = { cashback: Coins, data: Wifi, free: BadgeCheck };
 export function WelcomeScreen({ navigation }) {
   const { t, i18n } = useTranslation('auth');
   const isCompact = useIsCompact();
-  const { isResumed } = useSignInDraft();
   const [isLanguageSheetVisible, setIsLanguageSheetVisible] = useState(false);
-
-  useEffect(() => {
-    if (!isResumed) return;
-    navigation.navigate('Phone');
-    navigation.navigate('Code');
-  }, [isResumed, navigation]);
 
   const header = (
     <View className="flex-row items-center justify-between py-1 pl-5 pr-4">
