@@ -1,4 +1,5 @@
-const { captureWebPage, createTicket } = require('./steps/support');
+const { expectHome, signInBySms, skipBiometrics } = require('./steps/auth');
+const { captureWebPage, createTicket, openSupport } = require('./steps/support');
 const { createSavedCard } = require('./steps/topUp');
 const { expect, test } = require('./support/fixtures');
 
@@ -106,4 +107,57 @@ test('says what blocks the closure', async ({ phone, sandbox }) => {
   await phone.expectText('1 pending transaction');
   await expect(phone.getButton('Close account')).toBeDisabled();
   await phone.capture('closure-blocked');
+});
+
+test('closes the account, after which the number signs up as new', async ({ phone, sandbox }) => {
+  const cardholder = await sandbox.createCardholder({ balance_minor: 20000 });
+  await sandbox.run('make_purchase', { phone: cardholder.phone, amount_minor: 20000 });
+  await createTicket(sandbox, cardholder, 'A question from the old account');
+  await openProfile(phone, cardholder);
+  await phone.tap('Close account');
+  await phone.expectText('10.00 ₼ + 2,000 MB');
+  await phone.capture('closure-ready');
+  await phone.tap('Close account');
+  await phone.expectText('Close your account for good?');
+  await phone.capture('closure-confirm');
+
+  await phone.tap('Yes, close my account');
+  await phone.enterPasscode();
+  await phone.expectText('Your account is closed');
+  await phone.capture('closure-done');
+  await phone.tap('Done');
+  await signUp(phone, cardholder.phone);
+
+  await expect(phone.getBalance()).toHaveText('0.00 ₼');
+  await phone.expectText('Top up to start paying');
+  await openSupport(phone);
+  await phone.expectText('We’re here to help');
+});
+
+test('shows the next user of the phone none of the previous one’s data', async ({
+  phone,
+  sandbox,
+}) => {
+  const previousUser = await sandbox.createCardholder({ balance_minor: 128450 });
+  const nextUser = await sandbox.createCardholder({ first_name: 'Rəşad', last_name: 'Həsənov' });
+  const readStorage = () => phone.page.evaluate(() => JSON.stringify(localStorage));
+  await openProfile(phone, previousUser);
+  await expect.poll(readStorage).toContain(previousUser.phone);
+  await phone.tap('Sign out');
+  await phone.expectText('Sign out of this phone?');
+  await phone.capture('profile-sign-out');
+  await phone.tap('Sign out');
+  // With no fresh account to show, Home would fall back to a cached one.
+  await sandbox.run('set_fault', {
+    target: 'api',
+    mode: 'server_error',
+    path_contains: '/account',
+  });
+
+  await signInBySms(phone, nextUser.phone);
+  await phone.enterPasscode();
+
+  await phone.expectText('We couldn’t load this');
+  await expect(phone.page.getByText('Aysel')).toHaveCount(0);
+  expect(await readStorage()).not.toContain(previousUser.phone);
 });

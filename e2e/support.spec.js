@@ -1,3 +1,4 @@
+const { enterWrongPasscodes } = require('./steps/auth');
 const {
   captureWebPage,
   createTicket,
@@ -33,6 +34,7 @@ test('carries a chat between the app and the console', async ({ phone, sandbox }
 
   await sendReply(page, 'Hello, Aysel! It reaches your balance on the 1st of next month.');
   await expect(getMessages(phone).first()).toContainText('on the 1st of next month');
+  expect(await phone.page.getByTestId('toast').count()).toBe(0);
   await sendMessage(phone, 'Great, thank you');
 
   await expect(page.getByRole('list', { name: 'Messages' })).toContainText('Great, thank you');
@@ -54,6 +56,8 @@ test('marks a reply unread until its chat is opened', async ({ phone, sandbox })
 
   await sandbox.run('reply_to_ticket', { phone: cardholder.phone });
   await expect(phone.getByRole('img', '1 unread reply')).toBeVisible();
+  await phone.expectText('Support replied');
+  await expect(phone.page.getByTestId('toast')).toBeHidden();
   await phone.capture('support-list');
   await phone.tap(/^My top-up/);
   await phone.expectText('We are looking into it');
@@ -63,7 +67,10 @@ test('marks a reply unread until its chat is opened', async ({ phone, sandbox })
   await expect(phone.getByRole('img', '1 unread reply')).toBeHidden();
 });
 
-test('resends a message whose response was lost without a duplicate', async ({ phone, sandbox }) => {
+test('resends a message whose response was lost without a duplicate', async ({
+  phone,
+  sandbox,
+}) => {
   const cardholder = await startChat(phone, sandbox);
   await setApiFault(sandbox, 'timeout_after_success', 'POST /support/tickets');
   await sendMessage(phone, 'My card is declined at the shop');
@@ -80,7 +87,9 @@ test('resends a message whose response was lost without a duplicate', async ({ p
 
 test('asks before leaving a chat with unsent text', async ({ phone, sandbox }) => {
   await startChat(phone, sandbox);
-  await phone.getField('Message').fill('I paid for parking twice this morning, and one of the payments should be returned');
+  await phone
+    .getField('Message')
+    .fill('I paid for parking twice this morning, and one of the payments should be returned');
   await phone.capture('support-chat-draft');
 
   await phone.tap('Back');
@@ -134,6 +143,35 @@ test('attaches the transaction to a chat opened by Get help', async ({ phone, sa
   await page.getByRole('link', { name: /The till showed/ }).click();
   await expect(page.getByRole('complementary')).toContainText('46.80');
   await captureWebPage(page, 'console-ticket-transaction');
+});
+
+test('reaches support from a lockout and shows only that chat', async ({ phone, sandbox }) => {
+  const cardholder = await sandbox.createCardholder();
+  await createTicket(sandbox, cardholder, 'A private question');
+  await phone.launchLocked(cardholder);
+  await enterWrongPasscodes(phone, 5);
+  await phone.tap('Contact support');
+  await phone.tap('New chat');
+  await sendMessage(phone, 'I am locked out');
+  const page = await signInToConsole(phone, sandbox);
+
+  await page.getByRole('link', { name: /Unconfirmed holder.*I am locked out/ }).click();
+  await sendReply(page, 'You can reset the passcode with a selfie.');
+
+  await phone.expectText('reset the passcode with a selfie');
+  await captureWebPage(page, 'console-ticket-unconfirmed');
+  await phone.tap('Back');
+  await expect(phone.getButton(/^I am locked out/)).toBeVisible();
+  await expect(phone.getText('A private question')).toBeHidden();
+  await phone.capture('support-list-locked');
+});
+
+test('warns an agent whose session has ended', async ({ phone, sandbox }) => {
+  const page = await signInToConsole(phone, sandbox);
+
+  await page.context().clearCookies();
+
+  await expect(page.getByRole('alert')).toContainText('This page has stopped updating');
 });
 
 test('loads the chats on Retry after a server error', async ({ phone, sandbox }) => {

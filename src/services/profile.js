@@ -3,7 +3,6 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { api, readData } from './api';
 
 const PROFILE_KEY = ['profile'];
-const LANGUAGE_RETRY_COUNT = 5;
 
 const updatePreferences = (body) => readData(api.PATCH('/profile', { body }));
 
@@ -21,12 +20,10 @@ export function useSetFindable() {
   });
 }
 
-/** Sets the language of pushes and SMS. A change made offline is sent once the server answers. */
+/** Sets the language of pushes and SMS. */
 export function useSetMessageLanguage() {
   return useMutation({
     mutationFn: (language) => updatePreferences({ language }),
-    networkMode: 'online',
-    retry: (failureCount, error) => error.isOutcomeUnknown && failureCount < LANGUAGE_RETRY_COUNT,
     // Changes that share a scope are sent in order.
     scope: { id: 'language' },
   });

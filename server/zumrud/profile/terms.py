@@ -2,6 +2,7 @@
 
 from typing import Any
 
+from zumrud.auth.service import TERMS_VERSION
 from zumrud.billers import limits as mobile_limits
 from zumrud.bonuses import rates
 from zumrud.localization import Language, Money
@@ -9,9 +10,6 @@ from zumrud.profile import messages
 from zumrud.topups import service as topups
 from zumrud.transactions.models import MerchantCategory
 from zumrud.transfers import rules as transfer_rules
-
-# The app sends this version at sign-up. Change both when the text or a figure changes.
-TERMS_VERSION = "2027-01"
 
 
 def format_rate(rate_bp: int) -> str:

@@ -8,6 +8,7 @@ import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { useTranslation } from 'react-i18next';
 
 import { GroupLabel, Icon, ListRow, RowGroup, Screen, TabHeader, Text } from '../../components';
+import { BiometricToggleRow } from '../../features/biometrics/BiometricToggleRow';
 import { FreezeCardRow } from '../../features/card/FreezeCardRow';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { getApiUrl } from '../../services/api';
@@ -35,6 +36,7 @@ export function ProfileScreen({ navigation }) {
           isDisabled={!isOnline}
           onPress={() => navigation.navigate('ChangePasscode')}
         />
+        <BiometricToggleRow />
         <FreezeCardRow />
         <FindableRow />
       </RowGroup>

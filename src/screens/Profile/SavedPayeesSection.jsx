@@ -13,7 +13,7 @@ import {
   RowGroup,
   SkeletonRows,
 } from '../../components';
-import { BILLER_CATEGORY_STYLES } from '../../constants/categories';
+import { getBillerStyle } from '../../constants/categories';
 import { DeletePayeeSheet } from '../../features/payees/DeletePayeeSheet';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePayees } from '../../services/payees';
@@ -23,7 +23,7 @@ function PayeeRow({ payee, onDelete }) {
   const { t } = useTranslation('profile');
   const navigation = useNavigation();
   const isOnline = useIsOnline();
-  const { icon, tone } = BILLER_CATEGORY_STYLES[payee.category];
+  const { icon, tone } = getBillerStyle(payee.biller);
   const isMobile = payee.category === 'mobile';
   return (
     <ListRow

@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -33,11 +34,18 @@ function ChatSkeleton() {
 }
 
 function Chat({ ticketId, transactionId }) {
+  const navigation = useNavigation();
   const [draft, setDraft] = useState('');
   const outbox = useOutbox(ticketId, transactionId);
   const query = useTicket(outbox.ticketId);
   const ticket = query.data;
   useReadMark(ticket);
+
+  // Pushes about the ticket in the route's params show no toast.
+  useEffect(() => {
+    if (outbox.ticketId !== ticketId)
+      navigation.setParams({ ticketId: outbox.ticketId, isNew: true });
+  }, [outbox.ticketId, ticketId, navigation]);
 
   // A message whose response was lost can reach the thread through a live update.
   const storedKeys = new Set(ticket?.messages.map((message) => message.idempotency_key));
@@ -75,7 +83,9 @@ function Chat({ ticketId, transactionId }) {
 }
 
 export function ChatScreen({ route }) {
-  const { ticketId, transactionId } = route.params ?? {};
-  // A tapped push replaces the params of a chat that is already open.
-  return <Chat key={ticketId} ticketId={ticketId} transactionId={transactionId} />;
+  const { ticketId, transactionId, isNew } = route.params ?? {};
+  // A tapped push replaces the params of a chat that is already open, which must then reset.
+  return (
+    <Chat key={isNew ? undefined : ticketId} ticketId={ticketId} transactionId={transactionId} />
+  );
 }

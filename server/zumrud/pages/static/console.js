@@ -5,13 +5,15 @@ async function refreshLiveRegions() {
   const regions = document.querySelectorAll('[data-live]');
   if (document.hidden || regions.length === 0) return;
 
-  const response = await fetch(location.href);
+  // An ended session answers with a redirect to the sign-in page.
+  const response = await fetch(location.href, { redirect: 'error' }).catch(() => null);
+  document.getElementById('stale-notice').hidden = Boolean(response?.ok);
+  if (!response?.ok) return;
+
   const page = new DOMParser().parseFromString(await response.text(), 'text/html');
   for (const region of regions) {
     const currentRegion = page.getElementById(region.id);
-    if (currentRegion && currentRegion.innerHTML !== region.innerHTML) {
-      region.replaceWith(currentRegion);
-    }
+    if (currentRegion.innerHTML !== region.innerHTML) region.replaceWith(currentRegion);
   }
 }
 

@@ -19,6 +19,9 @@
 
 {% block main %}
 <main>
+  <p class="notice warning" id="stale-notice" role="alert" hidden>
+    This page has stopped updating. Copy your reply, if you have one, and reload.
+  </p>
   {% for tone, text in get_flashed_messages(with_categories=true) %}
   <p class="notice {{ tone }}" role="status">{{ text }}</p>
   {% endfor %}
