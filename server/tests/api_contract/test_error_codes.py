@@ -8,8 +8,18 @@ from zumrud.localization import Language
 
 LOCALES_DIRECTORY = Path(__file__).parents[3] / "src" / "locales"
 GENERAL_CODES = {"bad_request", "internal_error", *HTTP_ERROR_CODES.values()}
-# Only providers get these.
-WEBHOOK_CODES = {"invalid_webhook"}
+UNSHOWN_CODES = {
+    # Answers to providers' webhooks.
+    "amount_out_of_range",
+    "invalid_webhook",
+    "purchase_card_mismatch",
+    "receipt_id_reused",
+    "unknown_card",
+    # Raised by a staff command.
+    "phone_in_use",
+    # The app turns it into the resend timer.
+    "sms_code_cooldown",
+}
 
 
 def list_error_codes(error_class=ApiError):
@@ -26,6 +36,6 @@ def list_translated_codes(language):
 
 @pytest.mark.parametrize("language", Language)
 def test_every_error_code_has_a_translation(language):
-    app_codes = (list_error_codes() | GENERAL_CODES) - WEBHOOK_CODES
+    app_codes = (list_error_codes() | GENERAL_CODES) - UNSHOWN_CODES
 
     assert sorted(app_codes - list_translated_codes(language)) == []
