@@ -219,12 +219,40 @@ test('disables a transfer while the card is frozen', async ({ phone, sandbox }) 
   await phone.capture('transfer-frozen');
 });
 
+test('disables a transfer when the connection drops', async ({ phone, sandbox }) => {
+  const recipient = await createRecipient(sandbox);
+  await phone.signIn(await createSender(sandbox));
+  await selectRecipientByPhone(phone, recipient.phone);
+  await phone.pressKeys('5');
+  await expect(phone.getButton('Continue')).toBeEnabled();
+
+  await phone.setOffline(true);
+
+  await phone.expectText('You’re offline');
+  await expect(phone.getButton('Continue')).toBeDisabled();
+  await phone.capture('transfer-offline');
+});
+
+test('repeats a transfer from its receipt', async ({ phone, sandbox }) => {
+  const sender = await createSender(sandbox);
+  await createTransfer(sandbox, sender, await createRecipient(sandbox), 1250);
+  await phone.signIn(sender);
+  await phone.tap(/Rəşad H\./);
+
+  await phone.tap('Repeat');
+  await phone.tap('Continue');
+  await approveTransfer(phone);
+
+  await phone.tap('Done');
+  await expect(phone.getBalance()).toHaveText('75.00 ₼');
+});
+
 test('returns the money when the bank declines a payout', async ({ phone, sandbox }) => {
   await phone.signIn(await createSender(sandbox));
 
   await sendToCard(phone, BANK_CARDS.declined);
 
-  await phone.expectText('The card’s bank declined it');
+  await phone.expectText('the bank declined the card');
   await phone.capture('transfer-failed');
   await phone.tap('Done');
   await expect(phone.getBalance()).toHaveText('100.00 ₼');

@@ -21,6 +21,7 @@ import { PaymentProblem } from '../../features/payment/QuoteStatus';
 import { BankCardRow } from '../../features/savedCards/BankCardRow';
 import { useErrorText } from '../../hooks/useErrorText';
 import { useFormat } from '../../hooks/useFormat';
+import { useIsCompact } from '../../hooks/useIsCompact';
 
 const PRESET_AMOUNTS_MINOR = [1000, 2000, 5000, 10000];
 
@@ -29,6 +30,8 @@ export function CardTopUpForm({ topUp }) {
   const { formatMoney } = useFormat();
   const { options, entry, amountProblem } = topUp;
   const feeText = formatMoney(options.fee_minor, { unit: 'AZN' });
+  // On a short phone, a message takes the presets' space, so that the keypad still fits.
+  const arePresetsHidden = useIsCompact() && Boolean(options.unfinished_topup ?? topUp.sourceError);
   return (
     <>
       {options.unfinished_topup && <UnfinishedTopUp transaction={options.unfinished_topup} />}
@@ -43,7 +46,7 @@ export function CardTopUpForm({ topUp }) {
           )}
         </View>
       </View>
-      <AmountPresets entry={entry} amountsMinor={PRESET_AMOUNTS_MINOR} />
+      {!arePresetsHidden && <AmountPresets entry={entry} amountsMinor={PRESET_AMOUNTS_MINOR} />}
       <AmountKeypad entry={entry} />
     </>
   );
