@@ -1,6 +1,6 @@
 import { vars } from 'nativewind';
-import { createContext, use } from 'react';
-import { useColorScheme, View } from 'react-native';
+import { createContext, use, useSyncExternalStore } from 'react';
+import { Appearance, View } from 'react-native';
 
 import { fixedColors, themes } from '../constants/colors';
 
@@ -18,9 +18,16 @@ const THEME_BY_NAME = Object.fromEntries(Object.entries(themes).map(buildTheme))
 
 const ThemeContext = createContext(THEME_BY_NAME.light);
 
+function subscribeToAppearance(listener) {
+  const subscription = Appearance.addChangeListener(listener);
+  return () => subscription.remove();
+}
+
+const getSystemThemeName = () => (Appearance.getColorScheme() === 'dark' ? 'dark' : 'light');
+
 /** A View whose children use the system theme, or the always-dark one when `isNight` is set. */
 export function ThemeScope({ isNight = false, style, ...viewProps }) {
-  const systemThemeName = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const systemThemeName = useSyncExternalStore(subscribeToAppearance, getSystemThemeName);
   const theme = THEME_BY_NAME[isNight ? 'night' : systemThemeName];
   return (
     <ThemeContext value={theme}>
