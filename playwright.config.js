@@ -16,7 +16,7 @@ module.exports = defineConfig({
   use: {
     actionTimeout: 20_000,
     viewport: { width: 390, height: 844 },
-    deviceScaleFactor: process.env.SCREENSHOTS ? 2 : 1,
+    deviceScaleFactor: Number(process.env.SCREENSHOT_SCALE ?? 1),
     locale: 'en-GB',
     timezoneId: 'Asia/Baku',
     reducedMotion: 'reduce',

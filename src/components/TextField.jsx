@@ -68,7 +68,7 @@ export function TextField({
         </Text>
         <View className="flex-row items-center gap-1">
           {Boolean(prefix) && (
-            <Text weight="medium" style={{ fontSize: 17 }}>
+            <Text weight="medium" style={{ fontSize: 17, lineHeight: 24 }}>
               {prefix}
             </Text>
           )}

@@ -1,3 +1,4 @@
+import { useLanguageSync } from '../features/language/useLanguageSync';
 import { usePushToasts } from '../features/notifications/usePushToasts';
 import { usePaymentRecovery } from '../features/payment/usePaymentRecovery';
 
@@ -5,5 +6,6 @@ import { usePaymentRecovery } from '../features/payment/usePaymentRecovery';
 export function MainServices() {
   usePaymentRecovery();
   usePushToasts();
+  useLanguageSync();
   return null;
 }
