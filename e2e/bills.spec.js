@@ -136,9 +136,9 @@ test('charges nothing when the amount due changed since the lookup', async ({ ph
 test('pays a bill by autopay', async ({ phone, sandbox }) => {
   await createElectricityPayee(sandbox, cardholder, 2840);
   await phone.signIn(cardholder);
-  const runTime = await turnOnAutopay(phone, sandbox, cardholder, { day: 5, maximum: '40' });
+  await turnOnAutopay(phone, { day: 5, maximum: '40' });
 
-  await sandbox.run('run_job', { job: 'run_autopay', at: runTime });
+  await sandbox.run('run_autopay_now', { phone: cardholder.phone });
 
   await phone.expectText(/^Paid on /);
   expect(await sandbox.getBalance(cardholder)).toBe(17160);

@@ -8,10 +8,10 @@ test('8. charges nothing and explains by push when a bill exceeds the autopay ma
   const cardholder = await sandbox.createCardholder({ balance_minor: 10000 });
   await createElectricityPayee(sandbox, cardholder, 4500);
   await phone.signIn(cardholder);
-  const runTime = await turnOnAutopay(phone, sandbox, cardholder, { day: 5, maximum: '30' });
+  await turnOnAutopay(phone, { day: 5, maximum: '30' });
   await phone.tap('Back');
 
-  await sandbox.run('run_job', { job: 'run_autopay', at: runTime });
+  await sandbox.run('run_autopay_now', { phone: cardholder.phone });
 
   await expect(phone.page.getByTestId('toast')).toContainText(
     'the amount due, 45.00 ₼, exceeds your limit of 30.00 ₼',

@@ -7,6 +7,7 @@ import {
   AmountKeypad,
   AmountPresets,
   Button,
+  DetailList,
   Notice,
   Screen,
   Text,
@@ -21,6 +22,20 @@ import { BillSummary } from './BillSummary';
 
 const PRESET_AMOUNTS_MINOR = [500, 1000, 2000, 5000];
 const STALE_BILL_CODES = ['amount_due_changed', 'nothing_due'];
+
+function InvoiceDetails({ biller }) {
+  const { t, i18n } = useTranslation('payments');
+  const rows = [
+    { label: t('paidTo'), value: biller.name },
+    { label: t('service'), value: biller.description[i18n.language] },
+  ];
+  return (
+    <>
+      <DetailList rows={rows} />
+      <Notice message={t('invoiceNote')} />
+    </>
+  );
+}
 
 export function BillAmountForm({ biller, bill, initialAmountMinor, hasDueChanged, onDueChanged }) {
   const { t } = useTranslation('payments');
@@ -57,7 +72,7 @@ export function BillAmountForm({ biller, bill, initialAmountMinor, hasDueChanged
       <BillSummary biller={biller} bill={bill} />
       {hasDueChanged && <Notice tone="warning" message={t('dueChanged', { amount: dueAmount })} />}
       <View className="grow justify-center gap-1.5">
-        {Boolean(dueAmount) && !hasDueChanged && (
+        {Boolean(dueAmount) && !hasDueChanged && !isInvoice && (
           <Text variant="small" weight="medium" tone="muted" className="text-center">
             {t('amountDue', { amount: dueAmount })}
           </Text>
@@ -67,7 +82,7 @@ export function BillAmountForm({ biller, bill, initialAmountMinor, hasDueChanged
       </View>
       {!dueAmount && <AmountPresets entry={entry} amountsMinor={PRESET_AMOUNTS_MINOR} />}
       {!quoteState.problem && <AvailableBalance />}
-      {isInvoice ? <Notice message={t('invoiceNote')} /> : <AmountKeypad entry={entry} />}
+      {isInvoice ? <InvoiceDetails biller={biller} /> : <AmountKeypad entry={entry} />}
       <BillPaymentSheet
         isVisible={isConfirming}
         biller={biller}
