@@ -188,6 +188,34 @@ test('offers a balance top-up when the balance is too low', async ({ phone, sand
   await phone.capture('mobile-insufficient-balance');
 });
 
+test('offers to unfreeze a frozen card', async ({ phone, sandbox }) => {
+  const cardholder = await sandbox.createCardholder({ balance_minor: 5000 });
+  await sandbox.callApi(cardholder, 'POST', '/card/freeze');
+  await phone.signIn(cardholder);
+
+  await startMobileTopUp(phone, '5');
+
+  await expect(phone.getButton('Unfreeze card')).toBeVisible();
+  await expect(phone.getButton('Continue')).toBeDisabled();
+  await phone.capture('mobile-frozen');
+});
+
+test('loads the form on Retry after a server error', async ({ phone, sandbox }) => {
+  const fault = { target: 'api', path_contains: '/mobile-numbers' };
+  await phone.signIn(await sandbox.createCardholder());
+  await sandbox.run('set_fault', { ...fault, mode: 'server_error' });
+  await phone.tap('Mobile');
+  await phone.expectText('We couldn’t load this');
+  await phone.capture('mobile-error');
+  await sandbox.run('set_fault', { ...fault, mode: 'delay', delay_seconds: 5 });
+
+  await phone.tap('Retry');
+
+  await expect(phone.getByRole('progressbar', 'Loading')).toBeVisible();
+  await phone.capture('mobile-loading');
+  await expect(phone.getByRole('radio', 'Mine')).toBeChecked();
+});
+
 test('offers what is left of the daily limit', async ({ phone, sandbox }) => {
   const cardholder = await sandbox.createCardholder({ balance_minor: 100000 });
   await createMobileTopUp(sandbox, cardholder, generateBakcellPhone(), 20000);

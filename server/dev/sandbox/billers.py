@@ -6,10 +6,17 @@ from zlib import crc32
 
 from flask import abort, request
 from pydantic import NonNegativeInt
+from sqlalchemy import delete
 
-from dev.sandbox.controls import Phone, register_control, register_table
+from dev.sandbox.accounts import get_user_by_phone
+from dev.sandbox.controls import Phone, get_api_app, register_control, register_table
 from dev.sandbox.providers import create_provider_blueprint, refuse_request, send_webhook
 from dev.sandbox.store import Collection, Record
+from zumrud.clock import get_current_time, get_month
+from zumrud.database import db
+from zumrud.payees.models import AutopayRun
+from zumrud.payees.service import list_payees
+from zumrud.payments.autopay import run_payee_autopay
 
 UNKNOWN_SUBSCRIBER_SUFFIX = "40404"
 OPERATOR_BY_PREFIX = {
@@ -107,6 +114,22 @@ def settle_biller_payment(
     if sends_webhook:
         send_webhook("/webhooks/billers", payment).raise_for_status()
     return payment
+
+
+@register_control("Billers")
+def run_autopay_now(phone: Phone) -> None:
+    """Run a user's active schedules as if today were their day, replacing this month's outcome."""
+    now = get_current_time()
+    with get_api_app().app_context():
+        for payee in list_payees(get_user_by_phone(phone).id):
+            if not payee.autopay:
+                continue
+            db.session.execute(
+                delete(AutopayRun).filter_by(payee_id=payee.id, month=get_month(now))
+            )
+            payee.autopay_next_run_at = now
+            db.session.commit()
+            run_payee_autopay(payee.id)
 
 
 def check_subscriber(biller_id: str, subscriber_no: str) -> None:

@@ -4,6 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { Sheet } from '../../components';
 import { ContactPicker } from './ContactPicker';
 
+// The native modal keeps the focus until it is dismissed, shortly after `onHidden`.
+const FOCUS_DELAY_MS = 100;
+
 /** `ContactPicker` in a sheet that closes on a choice. */
 export function ContactPickerSheet({ isVisible, onClose, onSelect, onTypeNumber }) {
   const { t } = useTranslation('contacts');
@@ -17,9 +20,8 @@ export function ContactPickerSheet({ isVisible, onClose, onSelect, onTypeNumber 
     isTypingNextRef.current = true;
     onClose();
   }
-  // A field behind a modal cannot take the focus.
   function handleHidden() {
-    if (isTypingNextRef.current) onTypeNumber();
+    if (isTypingNextRef.current) setTimeout(onTypeNumber, FOCUS_DELAY_MS);
     isTypingNextRef.current = false;
   }
 

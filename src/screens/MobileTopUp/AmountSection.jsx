@@ -14,10 +14,11 @@ function findMissingInput(entry, { phone, operator, isLookingUp }) {
   return entry.amountMinor === 0 ? 'amount' : null;
 }
 
-export function AmountSection({ entry, recipient, quoteState }) {
+export function AmountSection({ entry, recipient, quoteState, hasNumberError }) {
   const isCompact = useIsCompact();
   const { problem } = quoteState;
   const isAmountRefused = problem?.code === 'insufficient_balance' || isLimitProblem(problem);
+  const hasRoomForPresets = !isCompact || !(problem || hasNumberError);
 
   return (
     <>
@@ -25,9 +26,7 @@ export function AmountSection({ entry, recipient, quoteState }) {
         <AmountDisplay entry={entry} isInvalid={isAmountRefused} />
         <AmountStatus entry={entry} recipient={recipient} quoteState={quoteState} />
       </View>
-      {!(isCompact && problem) && (
-        <AmountPresets entry={entry} amountsMinor={PRESET_AMOUNTS_MINOR} />
-      )}
+      {hasRoomForPresets && <AmountPresets entry={entry} amountsMinor={PRESET_AMOUNTS_MINOR} />}
       {!isCompact && !problem && <AvailableBalance />}
       <AmountKeypad entry={entry} />
     </>

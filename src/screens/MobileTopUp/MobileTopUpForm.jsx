@@ -35,6 +35,11 @@ export function MobileTopUpForm({ numbers, operators, initialPhone, initialAmoun
     failedTopUp?.destination === phone && failedTopUp?.biller_id === operator?.id;
   const refusalReason = isSameRecipient ? failedTopUp.failure_reason : null;
 
+  function startTypingNumber() {
+    recipient.setPhoneText('');
+    inputRef.current?.focus();
+  }
+
   function reviewTopUp() {
     entry.keepAmount();
     setFailedTopUp(null);
@@ -58,6 +63,7 @@ export function MobileTopUpForm({ numbers, operators, initialPhone, initialAmoun
         <NumberStrip
           numbers={numbers}
           recipient={recipient}
+          onTypeNumber={startTypingNumber}
           onOpenContacts={() => setOpenSheet('contacts')}
         />
         <NumberField
@@ -66,15 +72,17 @@ export function MobileTopUpForm({ numbers, operators, initialPhone, initialAmoun
           operators={operators}
           refusalReason={refusalReason}
         />
-        <AmountSection entry={entry} recipient={recipient} quoteState={quoteState} />
+        <AmountSection
+          entry={entry}
+          recipient={recipient}
+          quoteState={quoteState}
+          hasNumberError={!phone || Boolean(refusalReason)}
+        />
       </View>
       <ContactPickerSheet
         isVisible={openSheet === 'contacts'}
         onSelect={recipient.selectContact}
-        onTypeNumber={() => {
-          recipient.setPhoneText('');
-          inputRef.current.focus();
-        }}
+        onTypeNumber={startTypingNumber}
         onClose={closeSheet}
       />
       {request && (

@@ -1,13 +1,13 @@
 import BookUser from 'lucide-react-native/icons/book-user';
 import History from 'lucide-react-native/icons/history';
+import Plus from 'lucide-react-native/icons/plus';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
-import { Avatar, Icon, Text } from '../../components';
-import { useIsCompact } from '../../hooks/useIsCompact';
 import { formatPhoneNumber } from '../../utils/phone';
+import { StripItem } from './StripItem';
 
 const VISIBLE_ITEM_COUNT = 5;
 const STRIP_MARGIN = 8;
@@ -29,13 +29,14 @@ function mergeContact(numbers, contact) {
 const formatLastDigits = (phone) => formatPhoneNumber(phone).split(' ').slice(2).join(' ');
 
 /** The user's own, recent and saved numbers, which scroll beside a fixed Contacts button. */
-export function NumberStrip({ numbers, recipient, onOpenContacts }) {
+export function NumberStrip({ numbers, recipient, onTypeNumber, onOpenContacts }) {
   const { t } = useTranslation('mobile');
   const scrollRef = useRef(null);
   const items = mergeContact(numbers, recipient.contact);
   const selectedIndex = items.findIndex(({ phone }) => phone === recipient.phone);
-  // When the numbers overflow, half of the next one shows that they scroll.
-  const columnCount = VISIBLE_ITEM_COUNT + (items.length >= VISIBLE_ITEM_COUNT ? 0.5 : 0);
+  const isOverflowing = items.length >= VISIBLE_ITEM_COUNT;
+  // Half of the next number shows that the strip scrolls.
+  const columnCount = VISIBLE_ITEM_COUNT + (isOverflowing ? 0.5 : 0);
   const itemWidth = (useWindowDimensions().width - 2 * STRIP_MARGIN) / columnCount;
 
   useEffect(() => {
@@ -66,6 +67,16 @@ export function NumberStrip({ numbers, recipient, onOpenContacts }) {
           />
         ))}
       </ScrollView>
+      {isOverflowing && <View className="mr-1 w-px bg-border" />}
+      {items.length < VISIBLE_ITEM_COUNT - 1 && (
+        <StripItem
+          role="button"
+          width={itemWidth}
+          label={t('otherNumber')}
+          icon={Plus}
+          onPress={onTypeNumber}
+        />
+      )}
       <StripItem
         role="button"
         width={itemWidth}
@@ -74,38 +85,5 @@ export function NumberStrip({ numbers, recipient, onOpenContacts }) {
         onPress={onOpenContacts}
       />
     </View>
-  );
-}
-
-/** Draws `icon`, or the initials of `label` when there is none. */
-function StripItem({ label, icon, width, isSelected = false, ...pressableProps }) {
-  const size = useIsCompact() ? 38 : 50;
-  return (
-    <Pressable className="items-center active:opacity-60" style={{ width }} {...pressableProps}>
-      <View
-        className={`rounded-full border-2 p-0.5 ${isSelected ? 'border-accent' : 'border-background'}`}
-      >
-        {icon ? (
-          <View
-            className={`items-center justify-center rounded-full ${isSelected ? 'bg-accent-soft' : 'bg-surface'}`}
-            style={{ width: size, height: size }}
-          >
-            <Icon icon={icon} tone={isSelected ? 'accent' : 'text'} />
-          </View>
-        ) : (
-          <Avatar name={label} size={size} />
-        )}
-      </View>
-      <Text
-        variant="caption"
-        weight={isSelected ? 'semibold' : 'regular'}
-        tone={isSelected ? 'text' : 'muted'}
-        numberOfLines={1}
-        maxFontSizeMultiplier={1.15}
-        className="mt-0.5 px-0.5"
-      >
-        {label}
-      </Text>
-    </Pressable>
   );
 }
