@@ -21,7 +21,7 @@ from zumrud.kyc.models import REQUIRED_PHOTOS, CheckType, IdentityCheck, Identit
 from zumrud.kyc.photos import get_session_photos, replace_photo, upload_photo
 from zumrud.notifications.service import notify_user
 from zumrud.sessions.models import UserSession
-from zumrud.sessions.service import lock_session_user
+from zumrud.sessions.service import list_active_sessions, lock_session_user
 from zumrud.users.models import KycStatus, User
 from zumrud.users.service import lock_user
 
@@ -117,6 +117,9 @@ def reset_attempts(user: User) -> None:
         user.kyc_reason = None
     notify_user(user.id, messages.ATTEMPTS_RESET)
     publish_change(user.id, Topic.KYC, Topic.ACCOUNT)
+    # A locked session that has passed only the SMS code is not in the user's room.
+    for session in list_active_sessions(user.id):
+        publish_change(session.id, Topic.RECOVERY)
     db.session.commit()
 
 

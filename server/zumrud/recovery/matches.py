@@ -26,7 +26,7 @@ def apply_face_match_result(check: IdentityCheck, result: CheckResult) -> None:
     )
     if check.is_counted:
         notify_user(check.user_id, SELFIE_REJECTED)
-    publish_change(check.session_id, Topic.KYC)
+    publish_change(check.session_id, Topic.RECOVERY)
 
 
 FACE_MATCH_HANDLER = CheckHandler(CheckType.FACE_MATCH, start_face_match, apply_face_match_result)
