@@ -12,6 +12,12 @@ function createApplicant(sandbox, options = {}) {
   return sandbox.run('create_applicant', { phone: generatePhone(), ...options });
 }
 
+async function createApprovedApplicant(sandbox, options) {
+  const applicant = await createApplicant(sandbox, { last_step: 'submission', ...options });
+  await sandbox.run('approve_identity_check', { phone: applicant.phone });
+  return applicant;
+}
+
 /** Launches the app for a new applicant whose checks wait for the test's decision. */
 async function launchAsApplicant(phone, options, device = CAMERA_ALLOWED) {
   const applicant = await createApplicant(phone.sandbox, options);
@@ -53,6 +59,7 @@ module.exports = {
   addPhoto,
   CAMERA_ALLOWED,
   createApplicant,
+  createApprovedApplicant,
   fillDetails,
   generatePersonalCode,
   launchAsApplicant,

@@ -4,6 +4,7 @@ import { ActivityIndicator } from 'react-native';
 
 import { Badge, Button, Screen } from '../../components';
 import { useTheme } from '../../context/ThemeContext';
+import { useSession } from '../../features/session/SessionContext';
 import { AddToWalletButton } from '../../features/wallet/AddToWalletButton';
 import { useErrorText } from '../../hooks/useErrorText';
 import { useAccount } from '../../services/account';
@@ -36,12 +37,16 @@ function IssuedCard({ card, onGoHome }) {
   );
 }
 
-function IssuingFailure({ error, onRetry }) {
+function IssuingFailure({ error, onRetry, onGoHome }) {
   const { t } = useTranslation('kyc');
   const getErrorText = useErrorText();
   const footer = (
     <>
-      <Button label={t('common:actions.retry')} onPress={onRetry} />
+      {error.code === 'kyc_not_approved' ? (
+        <Button label={t('cardReady.goHome')} onPress={onGoHome} />
+      ) : (
+        <Button label={t('common:actions.retry')} onPress={onRetry} />
+      )}
       <SupportButton />
     </>
   );
@@ -55,13 +60,19 @@ function IssuingFailure({ error, onRetry }) {
 export function CardReadyScreen({ navigation }) {
   const { t } = useTranslation('kyc');
   const { colors } = useTheme();
+  const { finishSignUp } = useSession();
   const { mutate: issueCard, data: issuedCard, error, failureCount } = useIssueCard();
   const card = useAccount().data?.card ?? issuedCard;
 
   useEffect(() => issueCard(), [issueCard]);
 
-  if (card) return <IssuedCard card={card} onGoHome={() => navigation.popTo('Tabs')} />;
-  if (error) return <IssuingFailure error={error} onRetry={issueCard} />;
+  function goHome() {
+    finishSignUp();
+    navigation.popTo('Tabs');
+  }
+
+  if (card) return <IssuedCard card={card} onGoHome={goHome} />;
+  if (error) return <IssuingFailure error={error} onRetry={issueCard} onGoHome={goHome} />;
   return (
     <Screen>
       <CardPresentation

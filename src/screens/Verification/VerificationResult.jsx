@@ -101,9 +101,13 @@ function RejectedResult({ verification }) {
 }
 
 function FinalResult({ reason }) {
+  const { t } = useTranslation('kyc');
+  const textKey = `reasons.${reason ?? 'declined'}`;
+  const hasExplanation = EXPLAINED_FINAL_REASONS.includes(reason);
   return (
     <ResultScreen
-      textKey={EXPLAINED_FINAL_REASONS.includes(reason) ? `reasons.${reason}` : 'result.final'}
+      textKey={textKey}
+      description={t(hasExplanation ? `${textKey}.description` : 'result.noAttemptsLeft')}
       icon={ShieldAlert}
       tone="danger"
       footer={<SupportButton variant="primary" />}
