@@ -67,7 +67,7 @@ test('sends the unlock only after a pending lock has been answered', async () =>
   const events = [];
   mockApi({
     'POST /auth/lock': async () => {
-      await new Promise(setImmediate);
+      await jest.advanceTimersByTimeAsync(1000);
       events.push('lock answered');
       return LOCKED_SESSION;
     },
