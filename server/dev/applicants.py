@@ -26,7 +26,7 @@ Step = Literal["sms_code", "details", "photos", "submission"]
 def create_sms_session(phone: str) -> UserSession:
     """Return a session that has just passed the SMS code. An unknown `phone` gets a user."""
     user = db.session.scalar(select(User).filter_by(phone=phone))
-    session = create_session(user or create_user(phone, Language.EN, "2027-01"))
+    session = create_session(user or create_user(phone, Language.EN))
     session.sms_verified_at = get_current_time()
     db.session.commit()
     return session

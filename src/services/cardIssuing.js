@@ -10,6 +10,10 @@ export function useIssueCard() {
   return useMutation({
     mutationFn: () => readData(api.POST('/card')),
     retry: (failureCount, error) => error.isOutcomeUnknown && failureCount < AUTOMATIC_RETRY_COUNT,
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: ['account'] }),
+    async onSuccess() {
+      // Invalidation does not restart a first fetch, which may have read the account with no card.
+      await queryClient.cancelQueries({ queryKey: ['account'] });
+      await queryClient.invalidateQueries({ queryKey: ['account'] });
+    },
   });
 }
