@@ -16,7 +16,7 @@ export function DetailList({ rows }) {
           <Text
             weight="semibold"
             tone={tone}
-            className="flex-1 text-right"
+            className="min-w-0 flex-1 text-right"
             style={{ fontSize: 15 }}
           >
             {value}

@@ -8,6 +8,7 @@ const SEPARATORS = {
 const AMOUNT_PATTERN = /^(\d{0,7})(?:[.,](\d{0,2}))?$/;
 const MAX_KEYPAD_WHOLE_DIGITS = 5;
 
+export const CURRENCY_CODE = 'AZN';
 export const CURRENCY_SIGN = '₼';
 
 export const getDecimalSeparator = (language) => SEPARATORS[language].decimal;
