@@ -42,7 +42,7 @@ test('lists the nearest terminal first and opens it on the map', async ({ phone,
 
   await firstRow.click();
 
-  await expect(phone.page.getByTestId('map')).toContainText('28 May küçəsi 12');
+  await expect(phone.page.getByTestId('map')).toContainText('28 May küç. 12');
   await phone.capture('terminals-map-selected');
 });
 

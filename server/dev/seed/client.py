@@ -54,10 +54,13 @@ class SeedClient:
         return response.json() if response.content else None
 
 
+def find_user(phone: str) -> User | None:
+    return db.session.scalar(select(User).filter_by(phone=phone))
+
+
 def sign_in(phone: str, first_name: str, last_name: str) -> SeedClient:
     """Open a session for the findable cardholder with `phone`, who is created if missing."""
     with get_api_app().app_context():
-        user = db.session.scalar(select(User).filter_by(phone=phone))
-        user = user or cardholders.create_cardholder(phone, first_name, last_name, findable=True)
+        user = find_user(phone) or cardholders.create_cardholder(phone, first_name, last_name, findable=True)
         approval = {"biometric_credential": cardholders.enable_biometrics(user)}
         return SeedClient(str(user.id), phone, cardholders.create_unlocked_token(user), approval)

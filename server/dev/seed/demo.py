@@ -13,7 +13,7 @@ from dev.sandbox.purchases import make_purchase
 from dev.sandbox.store import Record
 from dev.sandbox.terminals import pay_cash_in
 from dev.seed import activity
-from dev.seed.client import SeedClient, sign_in
+from dev.seed.client import SeedClient, find_user, sign_in
 from dev.seed.shopping import generate_purchases
 from dev.seed.timeline import Event, run_events
 from zumrud.clock import BAKU_TIMEZONE, get_current_time, get_day_start, get_local_date
@@ -35,12 +35,13 @@ Action = Callable[[], object]
 @register_control("Accounts")
 def seed_demo_cardholder(phone: Phone = DEMO_PHONE, has_biometrics: bool = False) -> Record:
     """Create Aysel with three months of activity and the passcode 482915. It takes a while."""
+    with get_api_app().app_context():
+        if find_user(phone):
+            raise ValueError(f"a user already has phone {phone}")
     now = get_current_time()
     start = get_day_start(now) - timedelta(days=HISTORY_DAY_COUNT, hours=-10)
     with time_machine.travel(start.timestamp()):
         client = sign_in(phone, "Aysel", "Məmmədova")
-        if client.call_api("GET", "/account")["recent_transactions"]:
-            raise ValueError(f"the user with phone {phone} already has transactions")
         friends = [sign_in(*friend) for friend in FRIENDS]
 
     run_events(

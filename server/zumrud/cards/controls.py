@@ -70,5 +70,5 @@ def mark_wallet_added(user: User) -> Card:
 def lock_card(user_id: UUID) -> Card:
     """Lock the account for a change to its card, which the app hears of after the commit."""
     lock_account(user_id)
-    publish_change(user_id, Topic.ACCOUNT, Topic.CARD)
+    publish_change(user_id, Topic.ACCOUNT)
     return get_open_card(user_id)

@@ -65,6 +65,6 @@ def issue_card(user: User) -> Card:
         holder_name=issued_card.holder_name,
     )
     db.session.add(card)
-    publish_change(user.id, Topic.ACCOUNT, Topic.CARD)
+    publish_change(user.id, Topic.ACCOUNT)
     db.session.commit()
     return card

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 
-import { BankCard, GradientPanel, Icon, IconTile, Text } from '../../components';
-import { gradients } from '../../constants/colors';
+import { BankCard, GradientPanel, Icon, LogoWatermark, Text } from '../../components';
+import { gradients, themes } from '../../constants/colors';
 import { ThemeScope } from '../../context/ThemeContext';
 import { useCountdown } from '../../hooks/useCountdown';
 import { formatCardNumber } from '../../utils/cardNumber';
@@ -21,9 +21,16 @@ function FrozenOverlay({ maskedPan }) {
       exiting={FadeOut.duration(FADE_MS)}
       style={StyleSheet.absoluteFill}
     >
-      <GradientPanel colors={gradients.frozenCard} className="absolute inset-0 opacity-95" />
+      <GradientPanel colors={gradients.frozenCard} className="absolute inset-0">
+        <LogoWatermark
+          size={270}
+          color={themes.night.info}
+          opacity={0.1}
+          style={{ right: -62, top: 22 }}
+        />
+      </GradientPanel>
       <ThemeScope isNight className="flex-1 items-center justify-center gap-1">
-        <IconTile icon={Snowflake} tone="info" size={56} />
+        <Icon icon={Snowflake} tone="info" size={44} />
         <Text variant="heading" tone="white" className="mt-2">
           {t('freeze.overlay')}
         </Text>
@@ -35,14 +42,14 @@ function FrozenOverlay({ maskedPan }) {
   );
 }
 
-function CardCaption({ hidesAtMs }) {
+function CardCaption({ hidesAtMs, hint }) {
   const { t } = useTranslation('card');
   const secondsLeft = useCountdown(hidesAtMs);
   return (
     <View className="flex-row items-center justify-center gap-1.5">
       <Icon icon={hidesAtMs ? Timer : Lock} tone="muted" size={15} />
       <Text variant="small" tone="muted" isTabular className="shrink">
-        {hidesAtMs ? t('reveal.hidesIn', { seconds: secondsLeft }) : t('reveal.hint')}
+        {hidesAtMs ? t('reveal.hidesIn', { seconds: secondsLeft }) : hint}
       </Text>
     </View>
   );
@@ -68,7 +75,10 @@ export function CardFace({ card, details, isDisabled, onPress }) {
           {card.status === 'frozen' && !details && <FrozenOverlay maskedPan={card.masked_pan} />}
         </BankCard>
       </Pressable>
-      <CardCaption hidesAtMs={details?.hidesAtMs} />
+      <CardCaption
+        hidesAtMs={details?.hidesAtMs}
+        hint={t(isDisabled ? 'reveal.offlineHint' : 'reveal.hint')}
+      />
     </>
   );
 }

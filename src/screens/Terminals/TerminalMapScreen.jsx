@@ -30,7 +30,7 @@ export function TerminalMapScreen({ route }) {
             describePoint={describeTerminal}
           >
             {selectedTerminal && (
-              <View className="rounded-panel" style={FLOATING_STYLE}>
+              <View className="rounded-panel border border-border" style={FLOATING_STYLE}>
                 <RowGroup>
                   <TerminalRow terminal={selectedTerminal} />
                 </RowGroup>

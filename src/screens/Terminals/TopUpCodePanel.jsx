@@ -34,14 +34,16 @@ export function TopUpCodePanel({ phone, catalog }) {
           <Text variant="small" tone="on-card">
             {t('code.title')}
           </Text>
-          <Text variant="subtitle" tone="white" isTabular numberOfLines={1} adjustsFontSizeToFit>
+          <Text variant="subtitle" tone="white" numberOfLines={1} adjustsFontSizeToFit>
             {formatPhoneNumber(phone)}
           </Text>
           <Text variant="small" weight="medium" tone="accent">
             {terms}
           </Text>
         </View>
-        <IconButton icon={Copy} label={t('code.copy')} tone="accent" onPress={copyCode} />
+        <View className="rounded-full bg-brand">
+          <IconButton icon={Copy} label={t('code.copy')} tone="ink" isPlain onPress={copyCode} />
+        </View>
       </ThemeScope>
     </GradientPanel>
   );
