@@ -61,6 +61,8 @@ def find_user(phone: str) -> User | None:
 def sign_in(phone: str, first_name: str, last_name: str) -> SeedClient:
     """Open a session for the findable cardholder with `phone`, who is created if missing."""
     with get_api_app().app_context():
-        user = find_user(phone) or cardholders.create_cardholder(phone, first_name, last_name, findable=True)
+        user = find_user(phone) or cardholders.create_cardholder(
+            phone, first_name, last_name, findable=True
+        )
         approval = {"biometric_credential": cardholders.enable_biometrics(user)}
         return SeedClient(str(user.id), phone, cardholders.create_unlocked_token(user), approval)
