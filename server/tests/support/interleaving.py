@@ -7,6 +7,7 @@ from threading import Event
 from time import monotonic, sleep
 from unittest.mock import patch
 
+import pytest
 from flask import current_app
 from sqlalchemy import text
 
@@ -41,6 +42,14 @@ def intercept_commit(commit_number, before=lambda: None, after=lambda: None):
 
     with patch.object(db.session, "commit", run_commit):
         yield
+
+
+@contextmanager
+def expect_crash(commit_number, moment):
+    """End the block's work `moment` ("before" or "after") a commit, as a killed process would."""
+    with pytest.raises(SimulatedCrash), intercept_commit(commit_number, **{moment: raise_crash}):
+        yield
+    db.session.rollback()
 
 
 def wait_until_blocked(request: Future):

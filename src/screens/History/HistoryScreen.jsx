@@ -32,7 +32,8 @@ export function HistoryScreen({ navigation }) {
   const isWholeMonth = month !== null && typeGroup === null && searchText === null;
   const isPersisted = isWholeMonth && month === months[0];
   const query = useTransactions(filters, { isVisible, isPersisted });
-  const summaryQuery = useMonthSummary(isWholeMonth ? month : null, { isVisible });
+  const hasSummary = isWholeMonth && !query.isLoadingError;
+  const summaryQuery = useMonthSummary(hasSummary ? month : null, { isVisible });
   const previousMonth = month && months[months.indexOf(month) + 1];
 
   return (
@@ -59,10 +60,8 @@ export function HistoryScreen({ navigation }) {
         // Other filters start at the top of the list.
         key={JSON.stringify(filters)}
         query={query}
-        onRefresh={() => Promise.all([query.refetch(), isWholeMonth && summaryQuery.refetch()])}
-        header={
-          isWholeMonth && query.data?.length > 0 ? <MonthSummary query={summaryQuery} /> : null
-        }
+        onRefresh={() => Promise.all([query.refetch(), hasSummary && summaryQuery.refetch()])}
+        header={hasSummary && query.data?.length > 0 ? <MonthSummary query={summaryQuery} /> : null}
         emptyState={
           <HistoryEmptyState
             isSearching={search !== null}

@@ -1,0 +1,62 @@
+const path = require('node:path');
+
+const { PASSCODE } = require('../support/fixtures');
+
+const DOCUMENT_DIRECTORY = path.resolve(__dirname, '../../screenshots/documents');
+const MOBILE_NUMBER = { biller_id: 'bakcell', subscriber_no: '+994555550142' };
+
+const getRows = (phone) => phone.page.getByTestId('transaction-row').filter({ visible: true });
+const getReceipt = (phone) => phone.page.getByTestId('receipt').filter({ visible: true });
+
+/** Sends an approved payment through the API. */
+function createPayment(sandbox, cardholder, apiPath, body) {
+  return sandbox.callApi(cardholder, 'POST', apiPath, {
+    idempotency_key: crypto.randomUUID(),
+    approval: { passcode: PASSCODE },
+    ...body,
+  });
+}
+
+function createPurchase(sandbox, cardholder, amountMinor, options = {}) {
+  return sandbox.run('make_purchase', {
+    phone: cardholder.phone,
+    amount_minor: amountMinor,
+    ...options,
+  });
+}
+
+async function openHistory(phone, cardholder, device) {
+  await phone.signIn(cardholder, device);
+  await phone.openTab('History');
+}
+
+/** Opens the receipt of the newest row that has `text`. */
+const openReceipt = (phone, text) => getRows(phone).filter({ hasText: text }).first().click();
+
+/** Taps `buttonName`, and returns the tab in which the stand-in share sheet shows the document. */
+async function shareDocument(phone, buttonName) {
+  const [documentPage] = await Promise.all([
+    phone.page.waitForEvent('popup'),
+    phone.tap(buttonName),
+  ]);
+  await documentPage.waitForLoadState();
+  return documentPage;
+}
+
+/** Under `npm run screenshots`, prints the document to screenshots/documents/<name>.pdf. */
+async function captureDocument(documentPage, name) {
+  if (!process.env.SCREENSHOTS) return;
+  await documentPage.pdf({ path: path.join(DOCUMENT_DIRECTORY, `${name}.pdf`), format: 'A4' });
+}
+
+module.exports = {
+  captureDocument,
+  createPayment,
+  createPurchase,
+  getReceipt,
+  getRows,
+  MOBILE_NUMBER,
+  openHistory,
+  openReceipt,
+  shareDocument,
+};
