@@ -5,7 +5,9 @@ const { PASSCODE } = require('../support/fixtures');
 const DOCUMENT_DIRECTORY = path.resolve(__dirname, '../../screenshots/documents');
 const MOBILE_NUMBER = { biller_id: 'bakcell', subscriber_no: '+994555550142' };
 
-const getRows = (phone) => phone.page.getByTestId('transaction-row').filter({ visible: true });
+// Home's rows stay in the page behind the History tab, but are hidden from a query by role.
+const getRows = (phone) =>
+  phone.page.getByRole('button').and(phone.page.getByTestId('transaction-row'));
 const getReceipt = (phone) => phone.page.getByTestId('receipt').filter({ visible: true });
 
 /** Sends an approved payment through the API. */

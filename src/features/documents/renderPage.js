@@ -1,3 +1,4 @@
+import { LOGO_FACETS } from '../../components';
 import { themes } from '../../constants/colors';
 import { html } from './html';
 
@@ -130,6 +131,10 @@ const STYLES = html`<style>
   }
 </style>`;
 
+const LOGO = html`<svg width="34" height="34" viewBox="0 0 100 100" fill="${accent}">
+  ${LOGO_FACETS.map(([points, opacity]) => html`<polygon points="${points}" opacity="${opacity}" />`)}
+</svg>`;
+
 export function renderDetails(rows) {
   return html`<table class="details">
     ${rows.map(
@@ -158,7 +163,7 @@ export function renderPage({ language, title, content, footer }) {
       </head>
       <body>
         <header>
-          <b>zumrud</b>
+          ${LOGO}<b>zumrud</b>
           <h1>${title}</h1>
         </header>
         ${content}

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { Chip, OptionSheet } from '../../components';
 
 /** Shows the chosen one of `options`, and opens a sheet to change it. */
-export function FilterChip({ title, options, value, onSelect }) {
+export function FilterChip({ title, options, value, onSelect, onSheetHidden }) {
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const label = options.find((option) => option.value === value)?.label;
   return (
@@ -22,6 +22,7 @@ export function FilterChip({ title, options, value, onSelect }) {
         options={options}
         value={value}
         onSelect={onSelect}
+        onHidden={onSheetHidden}
         onClose={() => setIsSheetVisible(false)}
       />
     </>

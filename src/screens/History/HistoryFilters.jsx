@@ -2,18 +2,13 @@ import List from 'lucide-react-native/icons/list';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useFormat } from '../../hooks/useFormat';
 import { FilterChip } from './FilterChip';
+import { MonthChip } from './MonthChip';
 import { TYPE_GROUP_ICONS } from './typeGroups';
 
 /** A null `month` or `typeGroup` means all of them. */
 export function HistoryFilters({ months, month, onSelectMonth, typeGroup, onSelectTypeGroup }) {
   const { t } = useTranslation('history');
-  const { formatMonth } = useFormat();
-  const monthOptions = [
-    { value: null, label: t('filters.allMonths') },
-    ...months.map((value) => ({ value, label: formatMonth(value) })),
-  ];
   const typeOptions = [
     { value: null, label: t('filters.allTypes'), icon: List },
     ...Object.entries(TYPE_GROUP_ICONS).map(([value, icon]) => ({
@@ -24,12 +19,7 @@ export function HistoryFilters({ months, month, onSelectMonth, typeGroup, onSele
   ];
   return (
     <View className="flex-row gap-2 px-4 pb-3">
-      <FilterChip
-        title={t('filters.month')}
-        options={monthOptions}
-        value={month}
-        onSelect={onSelectMonth}
-      />
+      <MonthChip months={months} value={month} onSelect={onSelectMonth} hasAllTime />
       <FilterChip
         title={t('filters.type')}
         options={typeOptions}

@@ -20,7 +20,7 @@ import {
 } from '../../features/documents/useStatementDocument';
 import { useFormat } from '../../hooks/useFormat';
 import { useStatement } from '../../services/transactions';
-import { FilterChip } from './FilterChip';
+import { MonthChip } from './MonthChip';
 import { useAccountMonths } from './months';
 
 function StatementPreview({ statement }) {
@@ -47,9 +47,8 @@ function StatementPreview({ statement }) {
 
 export function StatementScreen({ navigation, route }) {
   const { t } = useTranslation('history');
-  const { formatMonth } = useFormat();
   const { month } = route.params;
-  const monthOptions = useAccountMonths().map((value) => ({ value, label: formatMonth(value) }));
+  const months = useAccountMonths();
   const query = useStatement(month);
   const { shareDocument, isSharing } = useShareDocument(useStatementDocument(query.data));
 
@@ -68,9 +67,8 @@ export function StatementScreen({ navigation, route }) {
       }
     >
       <View className="flex-row">
-        <FilterChip
-          title={t('filters.month')}
-          options={monthOptions}
+        <MonthChip
+          months={months}
           value={month}
           onSelect={(value) => navigation.setParams({ month: value })}
         />

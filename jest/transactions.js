@@ -1,0 +1,33 @@
+/** Returns a completed mobile top-up as the API sends it, with `fields` replaced. */
+export function buildTransaction(fields = {}) {
+  return {
+    id: 'transaction-1',
+    reference: '2701-8H4K-92MD',
+    type: 'mobile',
+    status: 'completed',
+    failure_reason: null,
+    is_credit: false,
+    amount_minor: 1000,
+    fee_minor: 0,
+    total_minor: 1000,
+    merchant_category: 'mobile',
+    counterparty: 'Ana',
+    destination: '+994555550142',
+    note: null,
+    created_at: '2027-01-10T07:05:00Z',
+    completed_at: '2027-01-10T07:05:01Z',
+    original_id: null,
+    counterparty_user_id: null,
+    biller_id: 'bakcell',
+    biller_category: 'mobile',
+    partner_id: null,
+    saved_card_id: null,
+    cashback_minor: 10,
+    gb_earned_mb: 100,
+    cashback_rate_bp: 100,
+    cashback_reason: null,
+    cashback_debited_minor: 0,
+    bonus_month: '2027-01',
+    ...fields,
+  };
+}
