@@ -1,12 +1,12 @@
 const {
   captureDocument,
-  createPayment,
+  sendTransfer,
   createPurchase,
   getRows,
-  MOBILE_NUMBER,
   openHistory,
   shareDocument,
 } = require('./steps/history');
+const { createMobileTopUp } = require('./steps/mobileTopUp');
 const { expect, generatePhone, test } = require('./support/fixtures');
 
 /** Has six transactions: 300.00 AZN in, 25.00 AZN in, three payments of 96.80 AZN and a decline. */
@@ -18,13 +18,13 @@ async function createActiveCardholder(sandbox) {
     balance_minor: 2500,
   });
   await createPurchase(sandbox, cardholder, 90000, { category: 'cinema' });
-  await createPayment(sandbox, friend, '/transfers', {
+  await sendTransfer(sandbox, friend, {
     recipient_id: cardholder.user_id,
     amount_minor: 2500,
     note: 'For the tickets',
   });
   await createPurchase(sandbox, cardholder, 4000, { category: 'fuel' });
-  await createPayment(sandbox, cardholder, '/payments', { ...MOBILE_NUMBER, amount_minor: 1000 });
+  await createMobileTopUp(sandbox, cardholder, '+994555550142', 1000);
   await createPurchase(sandbox, cardholder, 4680, { merchant_id: 'M-BEREKET' });
   return cardholder;
 }

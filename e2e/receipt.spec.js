@@ -1,15 +1,16 @@
 const {
   captureDocument,
-  createPayment,
+  sendTransfer,
   createPurchase,
   getReceipt,
-  MOBILE_NUMBER,
   openHistory,
   openReceipt,
   shareDocument,
 } = require('./steps/history');
+const { confirmMobileTopUp, createMobileTopUp, createSavedNumber } = require('./steps/mobileTopUp');
 const { expect, test } = require('./support/fixtures');
 
+const MOBILE_NUMBER = '+994555550142';
 const SLOW_PAYOUT_CARD = '4000000000000077';
 const MARKUP = '<img src=x onerror="document.body.remove()"><b>Salam</b> & "sağ ol"';
 
@@ -19,8 +20,36 @@ test.beforeEach(async ({ sandbox }) => {
   cardholder = await sandbox.createCardholder({ balance_minor: 300000 });
 });
 
-const topUpMobile = (sandbox) =>
-  createPayment(sandbox, cardholder, '/payments', { ...MOBILE_NUMBER, amount_minor: 1000 });
+const topUpMobile = (sandbox) => createMobileTopUp(sandbox, cardholder, MOBILE_NUMBER, 1000);
+
+test('repeats a mobile top-up and ends on its new receipt', async ({ phone, sandbox }) => {
+  await createSavedNumber(sandbox, cardholder, 'Ana', MOBILE_NUMBER);
+  await topUpMobile(sandbox);
+  await openHistory(phone, cardholder);
+  await openReceipt(phone, 'Ana');
+
+  await phone.tap('Repeat');
+  await confirmMobileTopUp(phone);
+
+  await expect(phone.getButton('Done')).toBeVisible();
+  await phone.expectText('Ana’s mobile is topped up');
+  expect(await sandbox.getBalance(cardholder)).toBe(298000);
+  await phone.capture('receipt-new');
+});
+
+test('leads from paid cashback to the payments that earned it', async ({ phone, sandbox }) => {
+  await createPurchase(sandbox, cardholder, 20000);
+  await sandbox.run('backdate_bonus_month', { phone: cardholder.phone });
+  await sandbox.run('run_job', { job: 'pay_bonuses' });
+  await openHistory(phone, cardholder);
+  await openReceipt(phone, 'Cashback');
+  await phone.expectText('Cashback for');
+  await phone.capture('receipt-cashback');
+
+  await phone.tap('Payments that earned it');
+
+  await expect(phone.getButton(/Məhəllə Market/)).toBeVisible();
+});
 
 test('explains a partner’s cashback', async ({ phone, sandbox }) => {
   await createPurchase(sandbox, cardholder, 4680, { merchant_id: 'M-BEREKET' });
@@ -56,7 +85,7 @@ test('gives the reason for a declined purchase', async ({ phone, sandbox }) => {
 });
 
 test('completes a pending transfer while its receipt is open', async ({ phone, sandbox }) => {
-  const transfer = await createPayment(sandbox, cardholder, '/transfers', {
+  const transfer = await sendTransfer(sandbox, cardholder, {
     card_number: SLOW_PAYOUT_CARD,
     amount_minor: 4000,
   });
@@ -74,7 +103,7 @@ test('completes a pending transfer while its receipt is open', async ({ phone, s
 test('shows that a reversed top-up came back without its cashback', async ({ phone, sandbox }) => {
   await topUpMobile(sandbox);
   await sandbox.run('settle_biller_payment', {
-    subscriber_no: MOBILE_NUMBER.subscriber_no,
+    subscriber_no: MOBILE_NUMBER,
     status: 'reversed',
   });
   await openHistory(phone, cardholder);
@@ -114,7 +143,7 @@ test('stays viewable offline, with payments disabled', async ({ phone, sandbox }
 
 test('shows markup in a note as text, on screen and in the PDF', async ({ phone, sandbox }) => {
   const sender = await sandbox.createCardholder({ first_name: 'Rəşad', balance_minor: 2500 });
-  await createPayment(sandbox, sender, '/transfers', {
+  await sendTransfer(sandbox, sender, {
     recipient_id: cardholder.user_id,
     amount_minor: 2500,
     note: MARKUP,
@@ -172,11 +201,11 @@ const DOCUMENT_TEXTS = {
 for (const [language, texts] of Object.entries(DOCUMENT_TEXTS)) {
   test(`shares a receipt and a statement in ${language}`, async ({ phone, sandbox }) => {
     await topUpMobile(sandbox);
-    await createPayment(sandbox, cardholder, '/transfers', {
+    await sendTransfer(sandbox, cardholder, {
       card_number: '4000000000000002',
       amount_minor: 4000,
     });
-    await createPayment(sandbox, cardholder, '/transfers', {
+    await sendTransfer(sandbox, cardholder, {
       card_number: '4242424242424242',
       amount_minor: 130000,
       note: 'Kirayə haqqı, аренда',

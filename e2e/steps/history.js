@@ -3,16 +3,15 @@ const path = require('node:path');
 const { PASSCODE } = require('../support/fixtures');
 
 const DOCUMENT_DIRECTORY = path.resolve(__dirname, '../../screenshots/documents');
-const MOBILE_NUMBER = { biller_id: 'bakcell', subscriber_no: '+994555550142' };
 
 // Home's rows stay in the page behind the History tab, but are hidden from a query by role.
 const getRows = (phone) =>
   phone.page.getByRole('button').and(phone.page.getByTestId('transaction-row'));
 const getReceipt = (phone) => phone.page.getByTestId('receipt').filter({ visible: true });
 
-/** Sends an approved payment through the API. */
-function createPayment(sandbox, cardholder, apiPath, body) {
-  return sandbox.callApi(cardholder, 'POST', apiPath, {
+/** Sends an approved transfer through the API. */
+function sendTransfer(sandbox, cardholder, body) {
+  return sandbox.callApi(cardholder, 'POST', '/transfers', {
     idempotency_key: crypto.randomUUID(),
     approval: { passcode: PASSCODE },
     ...body,
@@ -53,11 +52,10 @@ async function captureDocument(documentPage, name) {
 
 module.exports = {
   captureDocument,
-  createPayment,
+  sendTransfer,
   createPurchase,
   getReceipt,
   getRows,
-  MOBILE_NUMBER,
   openHistory,
   openReceipt,
   shareDocument,

@@ -18,14 +18,16 @@ from sqlalchemy import select
 from dev.cardholders import create_unlocked_token
 from tests.support import bank_cards
 from tests.support.builders import build_cardholder, generate_phone
-from tests.support.money_model import ModelAccount, ModelDebit
+from tests.support.money_model import AUTOPAY_MINOR, ModelAccount, ModelDebit
 from tests.support.outcomes import get_outcome
+from tests.support.payments import MOBILE_NUMBER, save_payee, set_autopay
 from tests.support.purchases import build_purchase
 from zumrud.bonuses.models import BonusMonth
 from zumrud.bonuses.tasks import pay_bonuses
 from zumrud.clock import BAKU_TIMEZONE
 from zumrud.database import db
 from zumrud.extensions import limiter
+from zumrud.payments.tasks import run_autopay
 from zumrud.purchases.tasks import release_authorizations
 from zumrud.reconciliation.service import find_violations
 
@@ -46,6 +48,9 @@ class MoneyMachine(RuleBasedStateMachine):
         clock.move_to(START.timestamp())
         self.users = [build_cardholder(balance_minor=amount) for amount in OPENING_BALANCES_MINOR]
         self.accounts = [ModelAccount(amount) for amount in OPENING_BALANCES_MINOR]
+        payee_id = save_payee(self.users[1], **MOBILE_NUMBER).json["id"]
+        set_autopay(self.users[1], payee_id, day=1, max_minor=AUTOPAY_MINOR)
+        self.accounts[1].schedule_autopay(START)
         # (account, debit, the function that delivers the provider's outcome).
         self.provider_debits = []
         # (account, debit, the processor's purchase).
@@ -206,12 +211,13 @@ class MoneyMachine(RuleBasedStateMachine):
         if runs_jobs:
             self.run_jobs()
 
-    @rule()
     def run_jobs(self):
         pay_bonuses()
+        run_autopay()
         release_authorizations()
         for account in self.accounts:
             account.pay_bonuses(self.now)
+            account.run_autopay(self.now)
         for account, debit, _ in filter_by_status(self.purchases, "pending"):
             if self.now - debit.created_at >= timedelta(days=7):
                 account.return_debit(debit)

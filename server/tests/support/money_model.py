@@ -2,8 +2,9 @@
 
 from collections import defaultdict
 from dataclasses import dataclass, field
-from datetime import datetime
+from datetime import datetime, timedelta
 
+AUTOPAY_MINOR = 1_000
 CASHBACK_CAP_MINOR = 10_000
 DATA_CAP_MB = 10_240
 DAILY_LIMITS = {
@@ -45,6 +46,8 @@ class ModelMonth:
 class ModelAccount:
     balance_minor: int
     is_frozen: bool = False
+    # The next run of a monthly mobile top-up, on the 1st at 09:00.
+    autopay_at: datetime | None = None
     debits: list[ModelDebit] = field(default_factory=list)
     months: dict[str, ModelMonth] = field(default_factory=lambda: defaultdict(ModelMonth))
 
@@ -100,6 +103,19 @@ class ModelAccount:
         debit.month.change_spend(-amount_minor)
         if debit.month.is_paid:
             self.balance_minor -= revoked_minor
+
+    def schedule_autopay(self, now):
+        run_at = now.replace(day=1, hour=9)
+        self.autopay_at = run_at if run_at > now else (run_at + timedelta(days=31)).replace(day=1)
+
+    def run_autopay(self, now):
+        if self.autopay_at is None or self.autopay_at > now:
+            return
+        debit = ModelDebit("mobile", AUTOPAY_MINOR, now, rate_percent=1)
+        if not self.list_refusals(debit):
+            self.start_debit(debit)
+            self.complete_debit(debit, now)
+        self.schedule_autopay(now)
 
     def pay_bonuses(self, now):
         for name, month in self.months.items():

@@ -59,7 +59,7 @@ const STYLES = html`<style>
     padding: 7pt 0 7pt 12pt;
     border-bottom: 0.75pt solid ${border};
     text-align: left;
-    vertical-align: top;
+    vertical-align: baseline;
   }
   th {
     color: ${muted};

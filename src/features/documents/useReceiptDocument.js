@@ -23,6 +23,7 @@ export function useReceiptDocument(transaction) {
       { label: t('rows.type'), value: t(`pdf.types.${type}`) },
       holder && { label: t('rows.holder'), value: holder.full_name },
       ...receiptRows,
+      transaction.note && { label: t('rows.note'), value: transaction.note },
       cashback_minor > 0 && { label: t('rows.cashback'), value: formatAmount(cashback_minor) },
       gb_earned_mb > 0 && { label: t('rows.data'), value: formatMegabytes(gb_earned_mb) },
     ];

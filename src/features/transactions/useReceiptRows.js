@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../hooks/useFormat';
 import { formatPhoneNumber } from '../../utils/phone';
-import { STATUS_TONES } from './statuses';
+import { isAmountVoid, STATUS_TONES } from './statuses';
 import { useTransactionText } from './useTransactionText';
 
 export const CURRENCY_CODE = 'AZN';
@@ -18,6 +18,7 @@ export function useReceiptRows(transaction, { unit } = {}) {
   const { formatDateTime, formatMoney } = useFormat();
   const { getCategory, getStatusLabel } = useTransactionText();
   const { type, status, fee_minor, cashback_debited_minor } = transaction;
+  const hasFeeRow = !TYPES_WITHOUT_FEE.includes(type) && !isAmountVoid(transaction);
 
   const rows = [
     { label: t('rows.status'), value: getStatusLabel(transaction), tone: STATUS_TONES[status] },
@@ -31,19 +32,19 @@ export function useReceiptRows(transaction, { unit } = {}) {
       value: getCategory(transaction),
     },
     { label: t('rows.date'), value: formatDateTime(transaction.created_at) },
-    !TYPES_WITHOUT_FEE.includes(type) && {
+    hasFeeRow && {
       label: t('common:payment.fee'),
       value: formatMoney(fee_minor, { unit: TOP_UP_TYPES.includes(type) ? CURRENCY_CODE : unit }),
     },
-    fee_minor > 0 && {
-      label: t('common:payment.total'),
-      value: formatMoney(transaction.total_minor, { unit }),
-    },
+    hasFeeRow &&
+      fee_minor > 0 && {
+        label: t('common:payment.total'),
+        value: formatMoney(transaction.total_minor, { unit }),
+      },
     cashback_debited_minor > 0 && {
       label: t('rows.cashbackDebited'),
       value: formatMoney(-cashback_debited_minor, { unit }),
     },
-    transaction.note && { label: t('rows.note'), value: transaction.note },
     { label: t('rows.reference'), value: transaction.reference },
   ];
   return rows.filter(Boolean);

@@ -1,9 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import Gift from 'lucide-react-native/icons/gift';
-import MessagesSquare from 'lucide-react-native/icons/messages-square';
-import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import Store from 'lucide-react-native/icons/store';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow, RowGroup } from '../../components';
@@ -11,12 +7,16 @@ import { useFormat } from '../../hooks/useFormat';
 import { selectCashbackExplanation } from './cashbackExplanation';
 
 /** The explanation of the cashback, and the screens that relate to the transaction. */
-export function ReceiptLinks({ transaction }) {
+export function ReceiptLinks({ transaction, links }) {
   const { t } = useTranslation('receipt');
-  const { formatMoney, formatMonth, formatRate } = useFormat();
+  const { formatMoney, formatRate } = useFormat();
   const navigation = useNavigation();
-  const { id, type, bonus_month, original_id, partner_id } = transaction;
   const explanation = selectCashbackExplanation(transaction);
+  if (!explanation && links.length === 0) return null;
+
+  // `navigate` would replace this receipt's params instead of opening a second one.
+  const openScreen = (route, params) =>
+    route === 'Receipt' ? navigation.push(route, params) : navigation.navigate(route, params);
 
   return (
     <RowGroup>
@@ -32,38 +32,14 @@ export function ReceiptLinks({ transaction }) {
           numberOfLines={0}
         />
       )}
-      {type === 'cashback' && bonus_month && (
+      {links.map(({ name, icon, route, params }) => (
         <ListRow
-          icon={Gift}
-          title={t('links.earningPayments')}
-          onPress={() =>
-            navigation.push('TransactionList', {
-              title: formatMonth(bonus_month),
-              filters: { bonus_month },
-            })
-          }
+          key={name}
+          icon={icon}
+          title={t(`actions.${name}`)}
+          onPress={() => openScreen(route, params)}
         />
-      )}
-      {original_id && (
-        <ListRow
-          icon={ReceiptText}
-          title={t('links.original')}
-          onPress={() => navigation.push('Receipt', { transactionId: original_id })}
-        />
-      )}
-      {partner_id && (
-        <ListRow
-          icon={Store}
-          title={t('links.partner')}
-          subtitle={transaction.counterparty}
-          onPress={() => navigation.navigate('Partner', { partnerId: partner_id })}
-        />
-      )}
-      <ListRow
-        icon={MessagesSquare}
-        title={t('links.help')}
-        onPress={() => navigation.navigate('SupportChat', { transactionId: id })}
-      />
+      ))}
     </RowGroup>
   );
 }

@@ -3,15 +3,16 @@ import { use, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, DetailList, QueryView, Screen, Skeleton } from '../../components';
+import { Button, DetailList, Panel, QueryView, Screen, Skeleton, Text } from '../../components';
 import { CoverContext } from '../../context/CoverContext';
 import { useReceiptRows } from '../../features/transactions/useReceiptRows';
 import { useTransaction } from '../../services/transactions';
 import { playErrorHaptic, playSuccessHaptic } from '../../utils/haptics';
-import { ReceiptActions } from './ReceiptActions';
 import { ReceiptHeadline } from './ReceiptHeadline';
 import { ReceiptLinks } from './ReceiptLinks';
+import { ReceiptTiles } from './ReceiptTiles';
 import { StatusNotice } from './StatusNotice';
+import { useReceiptActions } from './useReceiptActions';
 
 const HAPTIC_BY_STATUS = { completed: playSuccessHaptic, failed: playErrorHaptic };
 
@@ -33,8 +34,21 @@ function ReceiptSkeleton() {
   );
 }
 
+function Note({ text }) {
+  const { t } = useTranslation('receipt');
+  return (
+    <Panel accessible className="gap-0.5">
+      <Text variant="small" tone="muted">
+        {t('rows.note')}
+      </Text>
+      <Text selectable>{text}</Text>
+    </Panel>
+  );
+}
+
 function Receipt({ transaction, isNew }) {
   const rows = useReceiptRows(transaction);
+  const { tiles, links } = useReceiptActions(transaction);
   useEffect(() => {
     if (isNew) HAPTIC_BY_STATUS[transaction.status]?.();
   }, [isNew, transaction.status]);
@@ -43,9 +57,10 @@ function Receipt({ transaction, isNew }) {
     <View testID="receipt" className="gap-3">
       <ReceiptHeadline transaction={transaction} isNew={isNew} />
       <StatusNotice transaction={transaction} />
+      {Boolean(transaction.note) && <Note text={transaction.note} />}
       <DetailList rows={rows} />
-      <ReceiptActions transaction={transaction} />
-      <ReceiptLinks transaction={transaction} />
+      <ReceiptTiles transaction={transaction} tiles={tiles} />
+      <ReceiptLinks transaction={transaction} links={links} />
     </View>
   );
 }

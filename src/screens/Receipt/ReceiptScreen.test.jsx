@@ -4,7 +4,7 @@ import { mockApi, renderWithProviders } from '../../../jest/render';
 import { buildTransaction } from '../../../jest/transactions';
 import { ReceiptScreen } from './ReceiptScreen';
 
-const mockNavigation = { navigate: jest.fn(), push: jest.fn(), goBack: jest.fn() };
+const mockNavigation = { navigate: jest.fn(), goBack: jest.fn() };
 const mockUseIsFocused = jest.fn();
 jest.mock('@react-navigation/native', () => ({
   ...jest.requireActual('@react-navigation/native'),
@@ -77,7 +77,14 @@ test.each([
 
 test.each([
   ['Get help', {}, 'SupportChat', { transactionId: 'transaction-1' }],
-  [/View partner/, { partner_id: 'partner-1' }, 'Partner', { partnerId: 'partner-1' }],
+  [
+    'Card settings',
+    { type: 'purchase', destination: null, status: 'failed', failure_reason: 'card_frozen' },
+    'Card',
+    undefined,
+  ],
+  ['Top up', { status: 'failed', failure_reason: 'insufficient_balance' }, 'TopUp', undefined],
+  ['View partner', { partner_id: 'partner-1' }, 'Partner', { partnerId: 'partner-1' }],
   [
     'Confirm with bank',
     { type: 'topup_card', status: 'pending' },
@@ -90,6 +97,12 @@ test.each([
   fireEvent.press(screen.getByRole('button', { name }));
 
   expect(mockNavigation.navigate).toHaveBeenCalledWith(expectedRoute, expectedParams);
+});
+
+test('shows no fee for a payment that was returned', async () => {
+  await renderReceipt({ type: 'card_transfer', status: 'failed', fee_minor: 50 });
+
+  expect(screen.queryByText('Fee')).toBeNull();
 });
 
 test('offers no way to repeat a pending payment', async () => {
