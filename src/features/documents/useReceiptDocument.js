@@ -2,8 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../hooks/useFormat';
 import { useAccount } from '../../services/account';
+import { CURRENCY_CODE } from '../../utils/money';
 import { isAmountVoid } from '../transactions/statuses';
-import { CURRENCY_CODE, useReceiptRows } from '../transactions/useReceiptRows';
+import { useReceiptRows } from '../transactions/useReceiptRows';
 import { useTransactionText } from '../transactions/useTransactionText';
 import { html } from './html';
 import { renderDetails, renderPage } from './renderPage';

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../hooks/useFormat';
-import { CURRENCY_CODE, formatDestination } from '../transactions/useReceiptRows';
+import { CURRENCY_CODE } from '../../utils/money';
+import { formatDestination } from '../transactions/useReceiptRows';
 import { useTransactionText } from '../transactions/useTransactionText';
 import { html } from './html';
 import { renderDetails, renderPage } from './renderPage';

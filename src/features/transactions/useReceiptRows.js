@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../hooks/useFormat';
+import { CURRENCY_CODE } from '../../utils/money';
 import { formatPhoneNumber } from '../../utils/phone';
 import { isAmountVoid, STATUS_TONES } from './statuses';
 import { useTransactionText } from './useTransactionText';
 
-export const CURRENCY_CODE = 'AZN';
 const TOP_UP_TYPES = ['topup_card', 'topup_terminal'];
 const TYPES_WITHOUT_FEE = ['p2p_in', 'refund', 'cashback'];
 
