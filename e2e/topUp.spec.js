@@ -169,6 +169,22 @@ test('repeats a top-up from its receipt', async ({ phone, sandbox }) => {
   await expect(phone.getButton(/^Top up 50/)).toBeEnabled();
 });
 
+test('does not switch to a saved card when retrying a declined one', async ({ phone, sandbox }) => {
+  const cardholder = await sandbox.createCardholder();
+  await createSavedCard(sandbox, cardholder, 'Salary card');
+  await phone.signIn(cardholder);
+  await phone.tap('Top up');
+  await phone.tap('Change');
+  await phone.tap('New card');
+  await fillNewCard(phone, { number: BANK_CARDS.declined });
+  await phone.tap('Use this card');
+  await confirmTopUp(phone, '20');
+
+  await phone.tap('Try again');
+
+  await expect(phone.getButton(/Choose a card/)).toBeVisible();
+});
+
 test('renames and deletes a saved card in Profile', async ({ phone, sandbox }) => {
   const cardholder = await sandbox.createCardholder();
   await createSavedCard(sandbox, cardholder, 'Salary card');

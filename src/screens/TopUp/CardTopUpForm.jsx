@@ -97,7 +97,7 @@ function SourceField({ topUp }) {
           <ListRow
             icon={Plus}
             iconTone="accent"
-            title={t('newCard')}
+            title={savedCards.length > 0 ? t('chooseCard') : t('newCard')}
             subtitle={t('anyBank')}
             onPress={changeSource}
           />

@@ -10,6 +10,13 @@ import { useTopupOptions } from '../../services/topups';
 
 export const buildSavedSource = (card) => ({ ...card, requestFields: { saved_card_id: card.id } });
 
+function findDefaultCard(savedCards, options, repeatedTopup) {
+  const findCard = (id) => savedCards.find((card) => card.id === id);
+  // A repeat never falls back to another card than the one that its receipt names.
+  if (repeatedTopup) return findCard(repeatedTopup.saved_card_id);
+  return findCard(options?.last_saved_card_id) ?? savedCards[0];
+}
+
 function findAmountProblem(amountMinor, options) {
   if (amountMinor === 0) return null;
   if (amountMinor < options.min_amount_minor) {
@@ -33,8 +40,7 @@ export function useCardTopUp(repeatedTopup) {
 
   const savedCards = savedCardsQuery.data ?? [];
   const options = savedCardsQuery.data && optionsQuery.data;
-  const defaultCardId = repeatedTopup?.saved_card_id ?? options?.last_saved_card_id;
-  const defaultCard = savedCards.find((card) => card.id === defaultCardId) ?? savedCards[0];
+  const defaultCard = findDefaultCard(savedCards, options, repeatedTopup);
   const source = selectedSource ?? (defaultCard && buildSavedSource(defaultCard));
   const amountProblem = options && findAmountProblem(entry.amountMinor, options);
 

@@ -13,7 +13,7 @@ const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
 
 /**
  * Both steps are one route, so that a typed card number never enters the navigation state. The
- * optional param `repeat` is an earlier transfer, whose destination, amount and note are prefilled.
+ * optional param `repeat` is a transfer whose destination, amount and note are prefilled.
  */
 export function TransferScreen({ navigation, route }) {
   const { t } = useTranslation('transfer');

@@ -1,8 +1,8 @@
 import { buildSaveFields, getFormLabel } from '../../features/savedCards/cardForm';
 import { maskCardNumber } from '../../utils/cardNumber';
 
-// A destination is `{ type, key, name, number, isCard, requestFields }`. `type` is a transaction type,
-// `number` is for display, and `key` identifies it in storage. Only `requestFields` may hold a
+// A destination is `{ type, key, name, number, isCard, requestFields }`. `type` is a transaction
+// type, `number` is for display, and `key` identifies it in storage. `requestFields` may hold a
 // card number, so a destination is never put in route params or a query key.
 
 export const buildUserDestination = (recipient, number = recipient.masked_phone) => ({
