@@ -139,6 +139,14 @@ def test_parallel_requests_under_one_key_charge_once(cardholder, sandbox):
     assert (len(sandbox.list_records("charges")), cardholder.get_balance()) == (1, 5_000)
 
 
+def test_retry_returns_the_topup_after_its_saved_card_is_deleted(cardholder):
+    body = build_topup(saved_card_id=save_topup_card(cardholder))
+    first = cardholder.client.post("/topups", body)
+    cardholder.client.delete(f"/saved-cards/{body['saved_card_id']}")
+
+    assert cardholder.client.post("/topups", body).json["id"] == first.json["id"]
+
+
 def test_another_amount_under_the_same_key_is_refused(cardholder):
     body = build_topup()
     cardholder.client.post("/topups", body)

@@ -124,6 +124,15 @@ def test_repeated_request_pays_out_once(sender, sandbox):
     assert (len(sandbox.list_records("payouts")), sender.get_balance()) == (1, 5_950)
 
 
+def test_retry_returns_the_transfer_after_its_saved_card_is_deleted(sender):
+    saved_card_id = pay_card(sender, save_card=True).json["saved_card_id"]
+    body = sender.build_payment(1_000, saved_card_id=saved_card_id)
+    first = sender.client.post("/transfers", body)
+    sender.client.delete(f"/saved-cards/{saved_card_id}")
+
+    assert sender.client.post("/transfers", body).json["id"] == first.json["id"]
+
+
 def test_saved_card_is_paid_without_its_number(sender):
     saved_card_id = pay_card(sender, save_card=True).json["saved_card_id"]
 

@@ -1,5 +1,5 @@
 from functools import partial
-from uuid import uuid4
+from uuid import UUID, uuid4
 
 import pytest
 
@@ -7,6 +7,7 @@ from dev.cardholders import credit_balance
 from tests.support.bank_cards import CHALLENGE_CARD, pay_user, post_transfer
 from tests.support.builders import WRONG_PASSCODE_APPROVAL, freeze_card
 from tests.support.clients import run_in_parallel
+from zumrud.clock import get_current_time
 from zumrud.database import db
 from zumrud.ledger.service import close_account, lock_account
 
@@ -120,6 +121,21 @@ def test_another_amount_under_the_same_key_is_refused(sender, recipient):
     response = sender.client.post("/transfers", body | {"amount_minor": 200})
 
     assert response.json["code"] == "idempotency_key_reused"
+
+
+@pytest.mark.parametrize(
+    ("changes", "status_code"),
+    [({}, 201), ({"amount_minor": 200}, 422), ({"recipient_id": str(UUID(int=1))}, 422)],
+)
+def test_only_the_same_request_succeeds_again_after_the_recipient_leaves(
+    sender, recipient, changes, status_code
+):
+    body = build_body(sender, recipient, 100)
+    sender.client.post("/transfers", body)
+    recipient.user.closed_at = get_current_time()
+    db.session.commit()
+
+    assert sender.client.post("/transfers", body | changes).status_code == status_code
 
 
 def test_parallel_requests_under_one_key_debit_once(sender, recipient):

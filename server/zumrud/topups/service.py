@@ -13,13 +13,19 @@ from zumrud.ledger.service import LockedAccount, lock_account
 from zumrud.providers.acquirer import AcquirerClient, Charge
 from zumrud.providers.client import ProviderRefusedError, ProviderUnavailableError
 from zumrud.providers.outcome import OutcomeStatus, PaymentOutcome
+from zumrud.saved_cards.errors import SavedCardNotFoundError
 from zumrud.saved_cards.models import CardPurpose
 from zumrud.saved_cards.transaction_cards import CardChoice, attach_card, resolve_card
 from zumrud.topups.errors import OwnIssuerCardError
 from zumrud.topups.models import TopupChallenge
 from zumrud.topups.settlement import apply_charge
 from zumrud.transactions.models import Transaction, TransactionStatus, TransactionType
-from zumrud.transactions.service import commit_refusal, find_first_attempt, save_transaction
+from zumrud.transactions.service import (
+    commit_refusal,
+    find_by_idempotency_key,
+    find_first_attempt,
+    save_transaction,
+)
 from zumrud.users.models import KycStatus, User
 
 MIN_TOPUP_MINOR = 100
@@ -42,6 +48,25 @@ class Topup:
 
 def create_topup(user: User, request: TopupRequest, return_url: str) -> Transaction:
     """Charge a card. The bank sends the cardholder to `return_url` after 3-D Secure."""
+    try:
+        return charge_card(user, request, return_url)
+    except SavedCardNotFoundError:
+        # The card can be deleted by the time that a top-up is retried.
+        first_attempt = find_by_idempotency_key(user.id, request.idempotency_key)
+        if first_attempt and not first_attempt.refusal and matches_request(first_attempt, request):
+            return first_attempt
+        raise
+
+
+def matches_request(transaction: Transaction, request: TopupRequest) -> bool:
+    return (
+        transaction.type == TransactionType.TOPUP_CARD
+        and transaction.amount_minor == request.amount_minor
+        and transaction.saved_card_id == request.card.saved_card_id
+    )
+
+
+def charge_card(user: User, request: TopupRequest, return_url: str) -> Transaction:
     if request.card.details and is_own_card_number(request.card.details.number):
         raise OwnIssuerCardError
     card = resolve_card(user.id, CardPurpose.TOPUP, request.card)

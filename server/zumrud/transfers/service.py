@@ -10,11 +10,17 @@ from zumrud.debits.quotes import Quote, build_quote
 from zumrud.ledger.service import Entry, lock_account, lock_accounts, post_entries
 from zumrud.localization import Money
 from zumrud.notifications.service import notify_user
+from zumrud.saved_cards.errors import SavedCardNotFoundError
 from zumrud.saved_cards.models import CardPurpose
 from zumrud.saved_cards.transaction_cards import CardChoice, attach_card, resolve_card
 from zumrud.sessions.models import UserSession
 from zumrud.transactions.models import Transaction, TransactionStatus, TransactionType
-from zumrud.transactions.service import change_status, commit_refusal, find_first_attempt
+from zumrud.transactions.service import (
+    change_status,
+    commit_refusal,
+    find_by_idempotency_key,
+    find_first_attempt,
+)
 from zumrud.transfers import messages, rules
 from zumrud.transfers.errors import RecipientNotFoundError
 from zumrud.transfers.payouts import submit_payout
@@ -34,7 +40,32 @@ class TransferRequest:
 
 def create_transfer(session: UserSession, request: TransferRequest) -> Transaction:
     verify_approval(session, request.approval)
-    sender, destination = session.user, request.destination
+    try:
+        return send_transfer(session.user, request)
+    except (RecipientNotFoundError, SavedCardNotFoundError):
+        # The destination can be gone by the time that a paid transfer is retried.
+        first_attempt = find_by_idempotency_key(session.user_id, request.idempotency_key)
+        if first_attempt and not first_attempt.refusal and matches_request(first_attempt, request):
+            return first_attempt
+        raise
+
+
+def matches_request(transaction: Transaction, request: TransferRequest) -> bool:
+    destination = request.destination
+    if (
+        transaction.type not in rules.TRANSFER_TYPES
+        or transaction.amount_minor != request.amount_minor
+    ):
+        return False
+    if isinstance(destination, UUID):
+        return transaction.counterparty_user_id == destination
+    if destination.details:
+        return transaction.destination == mask_card_number(destination.details.number)
+    return transaction.saved_card_id == destination.saved_card_id
+
+
+def send_transfer(sender: User, request: TransferRequest) -> Transaction:
+    destination = request.destination
     if isinstance(destination, UUID):
         recipient = get_recipient(sender, destination)
         return transfer_to_user(sender, recipient, get_masked_phone(recipient), request)
