@@ -1,6 +1,7 @@
-const { expectHome, signInBySms, skipBiometrics } = require('./steps/auth');
+const { createPasscode, signInBySms, skipBiometrics } = require('./steps/auth');
 const { captureWebPage, createTicket, openSupport } = require('./steps/support');
 const { createSavedCard } = require('./steps/topUp');
+const { CAMERA_ALLOWED, submitVerification } = require('./steps/verification');
 const { expect, test } = require('./support/fixtures');
 
 async function openProfile(phone, cardholder) {
@@ -15,6 +16,17 @@ async function chooseLanguage(phone, languageName) {
   await expect(phone.getByRole('radio', languageName)).toBeVisible();
   await phone.capture('profile-language');
   await phone.getByRole('radio', languageName).click();
+}
+
+async function signUp(phone, phoneNumber) {
+  await phone.configureDevice(CAMERA_ALLOWED);
+  await signInBySms(phone, phoneNumber);
+  await submitVerification(phone);
+  await phone.expectText('You’re verified');
+  await phone.tap('Continue');
+  await createPasscode(phone);
+  await skipBiometrics(phone);
+  await phone.tap('Go to Home');
 }
 
 test('shows the holder’s details with the document masked', async ({ phone, sandbox }) => {

@@ -10,6 +10,7 @@ const {
   signInToConsole,
   submitSignIn,
 } = require('./steps/support');
+const { createApplicant } = require('./steps/verification');
 const { expect, test } = require('./support/fixtures');
 
 const setApiFault = (sandbox, mode, pathContains) =>
@@ -164,6 +165,20 @@ test('reaches support from a lockout and shows only that chat', async ({ phone, 
   await expect(phone.getButton(/^I am locked out/)).toBeVisible();
   await expect(phone.getText('A private question')).toBeHidden();
   await phone.capture('support-list-locked');
+});
+
+test('reaches support from a rejected verification', async ({ phone, sandbox }) => {
+  const applicant = await createApplicant(sandbox, { last_step: 'submission' });
+  await sandbox.run('reject_identity_check', { phone: applicant.phone, is_final: true });
+  await phone.launchLocked(applicant);
+  await phone.tap('Contact support');
+  await phone.tap('New chat');
+  await sendMessage(phone, 'Why was my ID rejected?');
+  await phone.expectText('We have your message');
+
+  await sandbox.run('reply_to_ticket', { phone: applicant.phone });
+
+  await phone.expectText('We are looking into it');
 });
 
 test('warns an agent whose session has ended', async ({ phone, sandbox }) => {
