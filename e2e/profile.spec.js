@@ -168,6 +168,7 @@ test('shows the next user of the phone none of the previous one’s data', async
 
   await signInBySms(phone, nextUser.phone);
   await phone.enterPasscode();
+  await skipBiometrics(phone);
 
   await phone.expectText('We couldn’t load this');
   await expect(phone.page.getByText('Aysel')).toHaveCount(0);

@@ -29,9 +29,13 @@ def list_error_codes(error_class=ApiError):
 
 def list_translated_codes(language):
     paths = (LOCALES_DIRECTORY / language).glob("*.json")
-    keys = [key for path in paths for key in json.loads(path.read_text("utf-8")).get("errors", {})]
+    namespaces = [json.loads(path.read_text("utf-8")) for path in paths]
+    # A purchase's decline reaches the app only as the failure_reason of a transaction.
+    sections = [
+        texts.get(name, {}) for texts in namespaces for name in ("errors", "failureReasons")
+    ]
     # Every language has the plural form "one".
-    return {key.removesuffix("_one") for key in keys}
+    return {key.removesuffix("_one") for section in sections for key in section}
 
 
 @pytest.mark.parametrize("language", Language)

@@ -4,7 +4,7 @@ from datetime import datetime, timedelta
 
 from zumrud.clock import BAKU_TIMEZONE, get_current_time
 from zumrud.localization import Language, Money
-from zumrud.phone_numbers import mask_phone_number
+from zumrud.phone_numbers import format_phone_number
 
 LONG_WAIT = timedelta(hours=1)
 LANGUAGE_NAMES = {Language.AZ: "Azerbaijani", Language.RU: "Russian", Language.EN: "English"}
@@ -41,7 +41,7 @@ TEMPLATE_FILTERS = (
     format_amount,
     format_elapsed_time,
     format_local_time,
+    format_phone_number,
     get_language_name,
     is_long_wait,
-    mask_phone_number,
 )

@@ -84,7 +84,6 @@ button:active, .button:active { filter: brightness(0.88); }
 .ticket .details dd { overflow-wrap: anywhere; }
 .ticket .details dt { flex-shrink: 0; }
 .back-link { justify-self: start; padding: 11px 0; margin: -16px 0 -12px; color: var(--accent); font-size: 14px; font-weight: 600; }
-.identifier { font-size: 12px; user-select: all; }
 
 /* The reversed column keeps the newest message in view. */
 .thread-viewport { display: flex; flex-direction: column-reverse; max-height: 52vh; overflow-y: auto; }

@@ -43,7 +43,7 @@
   {% else %}
   <section class="panel empty">
     <img src="{{ url_for('pages.static', filename='logo.svg') }}" alt="" width="56" height="56">
-    <h2>No {{ current_status }} tickets</h2>
+    <h2>No {{ 'more' if page.has_prev }} {{ current_status }} tickets</h2>
     <p class="muted">This list updates by itself.</p>
   </section>
   {% endif %}

@@ -9,8 +9,7 @@
       <div><dt>Waiting</dt><dd>{{ ticket.status_changed_at | format_elapsed_time }}</dd></div>
       {% endif %}
       <div><dt>Opened</dt><dd>{{ ticket.created_at | format_local_time }}</dd></div>
-      <div><dt>Phone</dt><dd>{{ ticket.user.phone | mask_phone_number }}</dd></div>
-      <div><dt>User id</dt><dd class="identifier">{{ ticket.user_id }}</dd></div>
+      <div><dt>Phone</dt><dd>{{ ticket.user.phone | format_phone_number }}</dd></div>
     </dl>
   </section>
 
