@@ -74,6 +74,19 @@ test('explains cashback that a refund took back after the payout', async ({ phon
   await phone.capture('bonuses-month-refunded');
 });
 
+test('returns to the current month after a visit to another tab', async ({ phone, sandbox }) => {
+  const cardholder = await sandbox.createCardholder({ balance_minor: 20000 });
+  await createPastMonth(sandbox, cardholder, 20000);
+  await openBonuses(phone, cardholder);
+  await phone.tap(/Being paid/);
+  await expect(getMonthCashback(phone)).toHaveText('10.00 ₼');
+
+  await phone.openTab('Home');
+  await phone.openTab('Bonuses');
+
+  await expect(getMonthCashback(phone)).toHaveText('0.00 ₼');
+});
+
 test('leads to support when the operator refuses the data', async ({ phone, sandbox }) => {
   const cardholder = await sandbox.createCardholder({ balance_minor: 20000 });
   await createPastMonth(sandbox, cardholder, 20000);

@@ -129,12 +129,13 @@ test('pays the rate that it shows, and links the purchase back', async ({ phone,
   await phone.capture('partner');
   await phone.tap(/^Your purchases here/);
   await phone.tap(/Bərəkət Market/);
-  await phone.tap(/partner/i);
+  await phone.tap(/^View partner/);
   await phone.expectText('cashback instead of 5%');
 });
 
 test('shows the selected branch on the map and opens its partner', async ({ phone, sandbox }) => {
   await openPartners(phone, await sandbox.createCardholder(), LOCATED);
+  await choose(phone, 'Supermarkets');
   await phone.tap('Show the map');
 
   await phone.tap(/^Bərəkət Market, 7% cashback, Nizami küç\. 84/);
@@ -148,16 +149,31 @@ test('shows the selected branch on the map and opens its partner', async ({ phon
 test('zooms into a cluster, and recentres', async ({ phone, sandbox }) => {
   await openPartners(phone, await sandbox.createCardholder());
   await phone.tap('Show the map');
-  const cluster = phone.getButton(/^Samovar Çay Evi, 15% cashback, İstiq.*more nearby/);
+  const cluster = phone.getButton(/^Samovar Çay Evi, 15% cashback, Neftçilər.*more nearby/);
   await expect(cluster).toBeVisible();
   const clusterLabel = await cluster.getAttribute('aria-label');
   await phone.capture('partners-map-dense');
 
   await cluster.click();
   await expect(phone.getButton(clusterLabel)).toBeHidden();
+  await phone.capture('partners-map-zoomed');
   await phone.tap('Recentre the map');
 
   await expect(phone.getButton(clusterLabel)).toBeVisible();
+});
+
+test('narrows the map by the list’s search until it is cleared', async ({ phone, sandbox }) => {
+  await openPartners(phone, await sandbox.createCardholder(), LOCATED);
+  await searchPartners(phone, 'kino');
+  await choose(phone, 'Cinemas');
+  await phone.tap('Show the map');
+  await phone.expectText('Showing: kino');
+  await expect(phone.getButton(/^Samovar/)).toBeHidden();
+  await phone.capture('partners-map-filtered');
+
+  await phone.tap('Show all');
+
+  await expect(phone.getButton(/^Samovar/)).toBeVisible();
 });
 
 test('opens a branch on the map from the partner’s page', async ({ phone, sandbox }) => {

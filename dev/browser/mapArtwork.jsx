@@ -58,7 +58,7 @@ const LABELS = [
   ['Binəqədi', 40.435, 49.81], ['Xırdalan', 40.455, 49.745], ['Sabunçu', 40.45, 49.95],
   ['Sumqayıt', 40.57, 49.66], ['Gəncə', 40.69, 46.36], ['Xəzər dənizi', 40.345, 49.89],
 ];
-const STREET_SPACING_DEGREES = 0.0016;
+const STREET_SPACING_DEGREES = 0.0004;
 const MIN_STREET_SPACING = 22;
 
 /** Returns a grid that stays fixed to the ground, and thins out as the map zooms out. */

@@ -9,7 +9,7 @@ import { useAdapters } from '../../context/AdaptersContext';
 import { useTheme } from '../../context/ThemeContext';
 import { buildClusters } from './clusters';
 import { MarkerPill, PositionDot } from './MarkerPill';
-import { fitRegion } from './regions';
+import { fitRegion, STREET_DELTA } from './regions';
 import { useMapCamera } from './useMapCamera';
 
 export const FLOATING_STYLE = { boxShadow: '0 4px 16px rgba(0, 0, 0, 0.18)' };
@@ -22,18 +22,20 @@ function MeasuredMap({ points, position, selectedId, onSelect, describePoint, si
   const { isDark } = useTheme();
   const insets = useSafeAreaInsets();
   const selectedPoint = points.find(({ id }) => id === selectedId);
-  const { mapRef, initialRegion, region, setRegion, moveTo, moveHome } = useMapCamera({
-    points,
-    position,
-    selectedPoint,
-    size,
-  });
+  const { mapRef, initialRegion, region, setRegion, moveTo, moveHome, moveAboveCard } =
+    useMapCamera({
+      points,
+      position,
+      selectedPoint,
+      size,
+    });
   const clusters = useMemo(() => buildClusters(points, region, size), [points, region, size]);
 
   function handleClusterPress(members) {
-    const closerRegion = fitRegion(members, size);
+    const closerRegion = fitRegion(members, size, STREET_DELTA);
     const canZoom = closerRegion.latitudeDelta * MIN_ZOOM_FACTOR < region.latitudeDelta;
     if (members.length > 1 && canZoom) moveTo(closerRegion);
+    else moveAboveCard(members[0]);
     // Points in one building never separate, so each press selects the next one.
     onSelect(members[(members.indexOf(selectedPoint) + 1) % members.length].id);
   }

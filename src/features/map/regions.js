@@ -4,8 +4,9 @@
 import { calculateDistance, sortByDistance, toRadians } from '../../utils/distance';
 
 const BAKU_CENTRE = { lat: 40.39, lng: 49.85 };
-// About 650 m.
-const MIN_LATITUDE_DELTA = 0.006;
+// Degrees of latitude: about 1.5 km and 330 m.
+const NEIGHBOURHOOD_DELTA = 0.014;
+export const STREET_DELTA = 0.003;
 // Leaves room for the markers, and for the controls above the map.
 const PADDING_FACTOR = 1.5;
 const NEARBY_POINT_COUNT = 8;
@@ -32,12 +33,12 @@ function measureRange(values) {
 }
 
 /** Returns the region that shows all `points`, in the proportions of `size`. */
-export function fitRegion(points, { width, height }) {
+export function fitRegion(points, { width, height }, minLatitudeDelta = NEIGHBOURHOOD_DELTA) {
   const latRange = measureRange(points.map(({ lat }) => lat));
   const lngRange = measureRange(points.map(({ lng }) => lng));
   const deltaRatio = width / height / Math.cos(toRadians(latRange.middle));
   const latitudeDelta = Math.max(
-    MIN_LATITUDE_DELTA,
+    minLatitudeDelta,
     PADDING_FACTOR * Math.max(latRange.span, lngRange.span / deltaRatio),
   );
   return {

@@ -1,9 +1,11 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { chooseHomeRegion, fitRegion, isInView } from './regions';
+import { chooseHomeRegion, fitRegion, isInView, projectPoint } from './regions';
 
 const ANIMATION_MS = 300;
+// The selected point's card and the controls, at the bottom of the map.
+const CARD_AREA_HEIGHT = 250;
 
 /** Tracks the region in view. It returns home when a position arrives or no point is in view. */
 export function useMapCamera({ points, position, selectedPoint, size }) {
@@ -16,6 +18,13 @@ export function useMapCamera({ points, position, selectedPoint, size }) {
 
   const moveTo = (nextRegion) => mapRef.current.animateToRegion(nextRegion, durationMs);
   const moveHome = () => moveTo(chooseHomeRegion(points, position, size));
+
+  function moveAboveCard(point) {
+    const coveredHeight = projectPoint(point, region, size).y - (size.height - CARD_AREA_HEIGHT);
+    if (coveredHeight <= 0) return;
+    const latitudeShift = (coveredHeight / size.height) * region.latitudeDelta;
+    moveTo({ ...region, latitude: region.latitude - latitudeShift });
+  }
 
   const revealPoints = useEffectEvent(() => {
     if (points.length > 0 && !points.some((point) => isInView(point, region, size))) moveHome();
@@ -30,5 +39,5 @@ export function useMapCamera({ points, position, selectedPoint, size }) {
   });
   useEffect(() => revealPosition(), [hasPosition]);
 
-  return { mapRef, initialRegion, region, setRegion, moveTo, moveHome };
+  return { mapRef, initialRegion, region, setRegion, moveTo, moveHome, moveAboveCard };
 }

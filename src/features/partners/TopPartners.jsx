@@ -5,10 +5,9 @@ import { Pressable, ScrollView, View } from 'react-native';
 import { getMerchantGradient, GradientPanel, Icon, Skeleton, Text } from '../../components';
 import { MERCHANT_CATEGORY_ICONS } from '../../constants/categories';
 import { useFormat } from '../../hooks/useFormat';
-import { sortPartners } from './catalog';
+import { listTopPartners } from './catalog';
 import { usePartnerTexts } from './usePartnerTexts';
 
-const CARD_COUNT = 6;
 const CARD_WIDTH = 216;
 const CARD_HEIGHT = 128;
 const CARD_GAP = 8;
@@ -28,8 +27,8 @@ function PartnerCard({ partner }) {
         className="grow justify-between gap-3 rounded-panel p-4"
         style={{ width: CARD_WIDTH, minHeight: CARD_HEIGHT }}
       >
-        <View className="absolute -right-4 top-2 opacity-20">
-          <Icon icon={MERCHANT_CATEGORY_ICONS[partner.category]} tone="white" size={96} />
+        <View className="absolute right-3 top-3 opacity-20">
+          <Icon icon={MERCHANT_CATEGORY_ICONS[partner.category]} tone="white" size={68} />
         </View>
         <Text variant="title" tone="white" style={{ fontSize: 32, lineHeight: 36 }}>
           {formatRate(partner.rateBp)}
@@ -49,10 +48,7 @@ function PartnerCard({ partner }) {
 
 /** The `partners` with the highest rates, as a row that scrolls past the screen's margins. */
 export function TopPartners({ partners }) {
-  const topPartners = useMemo(
-    () => sortPartners(partners, 'rate').slice(0, CARD_COUNT),
-    [partners],
-  );
+  const topPartners = useMemo(() => listTopPartners(partners), [partners]);
   return (
     <ScrollView
       testID="top-partners"

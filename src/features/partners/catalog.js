@@ -8,6 +8,9 @@ import { buildSearchKey, createSearchMatcher } from '../../utils/search';
 export const ALL_FILTER = 'all';
 export const SAVED_FILTER = 'saved';
 
+const TOP_PARTNER_COUNT = 6;
+const NEARBY_DISTANCE_M = 25_000;
+
 const compareByName = (first, second) => compareSortKeys(first.sortKey, second.sortKey);
 const compareByDistance = (first, second) => (first.distanceM ?? 0) - (second.distanceM ?? 0);
 const COMPARATORS = {
@@ -58,6 +61,13 @@ export function locatePartners(partners, { position, district }) {
 
 /** `order` is 'rate', 'distance' or 'name'. The sort is stable, so ties stay alphabetical. */
 export const sortPartners = (partners, order) => [...partners].sort(COMPARATORS[order]);
+
+/** Returns the highest rates nearby, or anywhere when none is near or the position is unknown. */
+export function listTopPartners(partners) {
+  const nearbyPartners = partners.filter(({ distanceM }) => distanceM <= NEARBY_DISTANCE_M);
+  const candidates = nearbyPartners.length > 0 ? nearbyPartners : partners;
+  return sortPartners(candidates, 'rate').slice(0, TOP_PARTNER_COUNT);
+}
 
 /** `filter` is `ALL_FILTER`, `SAVED_FILTER` or a category. `savedIds` is a Set. */
 export function filterPartners(partners, { searchText, filter, savedIds }) {

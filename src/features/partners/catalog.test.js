@@ -1,4 +1,10 @@
-import { filterPartners, indexPartners, locatePartners, sortPartners } from './catalog';
+import {
+  filterPartners,
+  indexPartners,
+  listTopPartners,
+  locatePartners,
+  sortPartners,
+} from './catalog';
 import { SEARCH_KEY_BY_CATEGORY } from './categorySearchKeys';
 
 const POSITION = { lat: 40.37, lng: 49.84 };
@@ -59,6 +65,18 @@ test.each([
   const partners = sortPartners(locatePartners(PARTNERS, { position }), order);
 
   expect(listNames(partners)).toEqual(expectedNames);
+});
+
+test.each([
+  [2_000, ['near']],
+  [90_000, ['far', 'near']],
+])('with the nearest partner %d m away, the top partners are %j', (distanceM, expectedNames) => {
+  const partners = [
+    { name: 'near', rateBp: 600, distanceM },
+    { name: 'far', rateBp: 1500, distanceM: 300_000 },
+  ];
+
+  expect(listNames(listTopPartners(partners))).toEqual(expectedNames);
 });
 
 test('a district keeps the partners that have a branch in it', () => {

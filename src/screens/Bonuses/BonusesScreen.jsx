@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -55,7 +55,7 @@ function MonthOverview({ overview: { months, rules }, month, onSelectMonth }) {
   );
 }
 
-export function BonusesScreen() {
+export function BonusesScreen({ navigation, route }) {
   const { t } = useTranslation('bonuses');
   const { formatMoney, formatMonth } = useFormat();
   const query = useBonuses();
@@ -64,6 +64,15 @@ export function BonusesScreen() {
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const months = query.data?.months ?? [];
   const month = months.find((item) => item.month === selectedKey) ?? months[0];
+
+  // Home's tiles show the current month, so coming back from another tab does too.
+  useEffect(
+    () =>
+      navigation.addListener('state', ({ data: { state } }) => {
+        if (state.routes[state.index].key !== route.key) setSelectedKey(null);
+      }),
+    [navigation, route.key],
+  );
 
   const monthChip = months.length > 1 && (
     <Chip

@@ -33,9 +33,7 @@ function CategoryRow({ total, month }) {
           <Text weight="semibold" className="shrink">
             {name}
           </Text>
-          <Text weight="semibold" isTabular>
-            {cashback}
-          </Text>
+          <Text weight="semibold">{cashback}</Text>
         </View>
         <ProgressBar label={name} value={total.cashback_minor} max={month.cashback_minor} />
         <Text variant="caption" tone="muted">

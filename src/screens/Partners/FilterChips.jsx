@@ -1,5 +1,5 @@
 import Heart from 'lucide-react-native/icons/heart';
-import { useMemo } from 'react';
+import { useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
@@ -7,6 +7,9 @@ import { Chip } from '../../components';
 import { MERCHANT_CATEGORY_ICONS } from '../../constants/categories';
 import { ALL_FILTER, SAVED_FILTER } from '../../features/partners/catalog';
 import { usePartnerTexts } from '../../features/partners/usePartnerTexts';
+
+// Shows a part of the previous chip, so that the row still looks scrollable.
+const REVEAL_MARGIN = 64;
 
 /** All, Saved, and each category that one of `partners` has. */
 export function FilterChips({ partners, filter, onChange }) {
@@ -20,8 +23,16 @@ export function FilterChips({ partners, filter, onChange }) {
       .filter(([category]) => categories.has(category))
       .map(([value, icon]) => ({ value, icon, label: getCategoryName(value, 'many') })),
   ];
+
+  // The map opens with the list's filter, whose chip may be far to the right.
+  const scrollRef = useRef(null);
+  function revealChip({ nativeEvent: { layout } }) {
+    scrollRef.current?.scrollTo({ x: Math.max(0, layout.x - REVEAL_MARGIN), animated: false });
+  }
+
   return (
     <ScrollView
+      ref={scrollRef}
       role="radiogroup"
       aria-label={t('filters.label')}
       horizontal
@@ -36,6 +47,7 @@ export function FilterChips({ partners, filter, onChange }) {
           label={label}
           icon={icon}
           isSelected={value === filter}
+          onLayout={value === filter ? revealChip : undefined}
           onPress={() => onChange(value === filter ? ALL_FILTER : value)}
         />
       ))}

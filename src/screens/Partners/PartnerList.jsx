@@ -1,4 +1,5 @@
 import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
@@ -16,14 +17,15 @@ import { PartnerRow } from './PartnerRow';
 
 function StaleNotice({ query }) {
   const { t } = useTranslation('partners');
-  const { formatDateTime } = useFormat();
+  const { formatDate } = useFormat();
   const isOnline = useIsOnline();
   if (isOnline && !query.isError) return null;
   return (
     <Notice
       tone="warning"
+      icon={isOnline ? undefined : WifiOff}
       message={t(isOnline ? 'stale.error' : 'stale.offline', {
-        time: formatDateTime(query.dataUpdatedAt),
+        time: formatDate(query.dataUpdatedAt, 'd MMM, HH:mm'),
       })}
       actionLabel={t('common:actions.retry')}
       onAction={isOnline ? query.refetch : undefined}
