@@ -22,6 +22,7 @@ import { BankCardRow } from '../../features/savedCards/BankCardRow';
 import { useErrorText } from '../../hooks/useErrorText';
 import { useFormat } from '../../hooks/useFormat';
 import { useIsCompact } from '../../hooks/useIsCompact';
+import { CURRENCY_CODE } from '../../utils/money';
 
 const PRESET_AMOUNTS_MINOR = [1000, 2000, 5000, 10000];
 
@@ -29,7 +30,7 @@ export function CardTopUpForm({ topUp }) {
   const { t } = useTranslation('topUp');
   const { formatMoney } = useFormat();
   const { options, entry, amountProblem } = topUp;
-  const feeText = formatMoney(options.fee_minor, { unit: 'AZN' });
+  const feeText = formatMoney(options.fee_minor, { unit: CURRENCY_CODE });
   // On a short phone, a message takes the presets' space, so that the keypad still fits.
   const arePresetsHidden = useIsCompact() && Boolean(options.unfinished_topup ?? topUp.sourceError);
   return (

@@ -7,6 +7,7 @@ import { PaymentSheet } from '../../features/payment/PaymentSheet';
 import { useShowReceipt } from '../../features/payment/useShowReceipt';
 import { useFormat } from '../../hooks/useFormat';
 import { createTopup } from '../../services/topups';
+import { CURRENCY_CODE } from '../../utils/money';
 import { NewCardSheet } from './NewCardSheet';
 import { SourceSheet } from './SourceSheet';
 import { buildSavedSource } from './useCardTopUp';
@@ -66,7 +67,10 @@ function ConfirmSheet({ topUp }) {
           label: t('fromCard'),
           value: [source.label, source.masked_pan].filter(Boolean).join(' '),
         },
-        { label: t('common:payment.fee'), value: formatMoney(options.fee_minor, { unit: 'AZN' }) },
+        {
+          label: t('common:payment.fee'),
+          value: formatMoney(options.fee_minor, { unit: CURRENCY_CODE }),
+        },
       ]}
       confirmLabel={t('common:actions.confirm')}
     />
