@@ -12,17 +12,20 @@ jest.mock('expo-screen-capture', () => ({
 
 const EXPECTED_CALLS = Platform.select({
   ios: [
-    ['enable', 'enableAppSwitcherProtectionAsync', [1]],
-    ['disable', 'disableAppSwitcherProtectionAsync', []],
+    ['enable', ScreenCapture.enableAppSwitcherProtectionAsync, [1]],
+    ['disable', ScreenCapture.disableAppSwitcherProtectionAsync, []],
   ],
   android: [
-    ['enable', 'preventScreenCaptureAsync', ['appSwitcher']],
-    ['disable', 'allowScreenCaptureAsync', ['appSwitcher']],
+    ['enable', ScreenCapture.preventScreenCaptureAsync, ['appSwitcher']],
+    ['disable', ScreenCapture.allowScreenCaptureAsync, ['appSwitcher']],
   ],
 });
 
-test.each(EXPECTED_CALLS)('%s calls %s', async (methodName, functionName, expectedArguments) => {
-  await screenPrivacy[methodName]();
+test.each(EXPECTED_CALLS)(
+  '%s calls the function of this platform',
+  async (methodName, expectedFunction, expectedArguments) => {
+    await screenPrivacy[methodName]();
 
-  expect(ScreenCapture[functionName]).toHaveBeenCalledWith(...expectedArguments);
-});
+    expect(expectedFunction).toHaveBeenCalledWith(...expectedArguments);
+  },
+);

@@ -22,7 +22,6 @@ const SIGNED_OUT = {
   revocation: null,
 };
 const LOCKED = { status: 'locked', biometricOffer: null, offlineApproval: null };
-const STALE_SESSION_ERROR_CODES = ['passcode_already_set', 'sms_verification_required'];
 
 const getDeadlineMs = (seconds) => (seconds ? Date.now() + seconds * 1000 : null);
 const getInitialStatus = (session) => (session.state === 'onboarding' ? 'onboarding' : 'locked');
@@ -155,19 +154,25 @@ export function createSessionStore(adapters) {
 
   function handleApiError({ code, details }) {
     if (!state?.token) return;
-    const isSessionStale =
-      STALE_SESSION_ERROR_CODES.includes(code) ||
-      (code === 'session_locked' && state.status !== 'locked');
-    if (code === 'unauthenticated') {
-      clearSession({ reason: details.reason, phone: state.session.phone });
-    } else if (code === 'passcode_locked') {
-      updateState({ ...LOCKED, lockoutEndsAtMs: getDeadlineMs(details.retry_after_seconds) });
-    } else if (code === 'recovery_required') {
-      updateState({ ...LOCKED, session: { ...state.session, requires_recovery: true } });
-    } else if (code === 'invalid_biometric_credential') {
-      updateState({ hasBiometricCredential: false });
-    } else if (isSessionStale) {
-      refreshSession();
+    switch (code) {
+      case 'unauthenticated':
+        clearSession({ reason: details.reason, phone: state.session.phone });
+        break;
+      case 'passcode_locked':
+        lockApp();
+        updateState({ lockoutEndsAtMs: getDeadlineMs(details.retry_after_seconds) });
+        break;
+      case 'recovery_required':
+        lockApp();
+        updateState({ session: { ...state.session, requires_recovery: true } });
+        break;
+      case 'invalid_biometric_credential':
+        updateState({ hasBiometricCredential: false });
+        break;
+      case 'passcode_already_set':
+      case 'session_locked':
+        if (state.status !== 'locked') refreshSession();
+        break;
     }
   }
 

@@ -32,7 +32,7 @@ async function launchStore({ stored = {}, isInstalled = true } = {}) {
   const store = createSessionStore(adapters);
   unsubscribe = subscribeToApiErrors(store.handleApiError);
   await store.restoreSession();
-  return { ...store.actions, getState: store.getState, items, biometrics: adapters.biometrics };
+  return { ...store, ...store.actions, items, biometrics: adapters.biometrics };
 }
 
 async function launchOfflineUnlockedStore(options) {
@@ -88,6 +88,20 @@ test('locks when the server has locked the session', async () => {
   await store.refreshSession();
 
   expect(store.getState().status).toBe('locked');
+});
+
+test('locks an open app when a request reports a lockout', async () => {
+  mockApi({ 'POST /auth/lock': { ...LOCKED_SESSION, lockout_seconds: 900 } });
+  const store = await launchStore();
+  await store.unlockWithNewPasscode(async () => UNLOCKED_SESSION, PASSCODE);
+
+  store.handleApiError({ code: 'passcode_locked', details: { retry_after_seconds: 900 } });
+  await store.refreshSession();
+
+  expect(store.getState()).toMatchObject({
+    status: 'locked',
+    lockoutEndsAtMs: Date.now() + 900_000,
+  });
 });
 
 test('asks for the passcode when the response to its set-up was lost', async () => {

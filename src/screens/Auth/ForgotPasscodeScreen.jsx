@@ -2,6 +2,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import ScanFace from 'lucide-react-native/icons/scan-face';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, ErrorNotice, Icon, ListRow, RowGroup, StepScreen } from '../../components';
@@ -11,11 +12,16 @@ import { useSmsCodeSender } from './useSmsCodeSender';
 
 export function ForgotPasscodeScreen({ navigation }) {
   const { t } = useTranslation('auth');
-  const { session } = useSession();
+  const { session, refreshSession } = useSession();
   const isPhoneVerified = session.has_recent_sms_verification;
   const { sendCode, isSending, error } = useSmsCodeSender((sentCode) =>
     navigation.navigate('RecoveryCode', { sentCode }),
   );
+
+  // The SMS verification expires, so the stored description may be out of date.
+  useEffect(() => {
+    refreshSession();
+  }, [refreshSession]);
 
   const footer = (
     <>
