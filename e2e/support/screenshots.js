@@ -17,20 +17,23 @@ async function applyPhoneMetrics(page, devtools, { viewport, insets } = LARGE_PH
   await devtools.send('Emulation.setSafeAreaInsetsOverride', { insets });
 }
 
-async function applyVariant(page, devtools, { language, colorScheme, phone }) {
-  await applyPhoneMetrics(page, devtools, phone);
-  await page.emulateMedia({ colorScheme });
-  await page.evaluate(async (code) => {
-    await globalThis.previewZumrudLanguage(code);
-    // The safe area provider reads new insets when its own transition ends.
-    await Promise.allSettled(
-      document
-        .getAnimations()
-        .filter((animation) => animation instanceof CSSTransition)
-        .map((animation) => animation.finished),
-    );
+/** Waits for CSS transitions, at whose end the safe area provider reads new insets, and a paint. */
+function waitForLayout(page) {
+  return page.evaluate(async () => {
+    const transitions = document.getAnimations().filter((item) => item instanceof CSSTransition);
+    await Promise.allSettled(transitions.map((transition) => transition.finished));
     await new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)));
-  }, language);
+  });
+}
+
+async function applyVariant(page, devtools, { language, colorScheme, phone }) {
+  await page.bringToFront();
+  // Alone and first: Chromium drops the change event if a render reads the media query before it.
+  await page.emulateMedia({ colorScheme });
+  await waitForLayout(page);
+  await applyPhoneMetrics(page, devtools, phone);
+  await page.evaluate((code) => globalThis.previewZumrudLanguage(code).then(() => {}), language);
+  await waitForLayout(page);
 }
 
 /** Writes the current state in each variant to screenshots/<variant>/<name>.png. */

@@ -12,7 +12,6 @@ class Topic(StrEnum):
 
     ACCOUNT = "account"
     BONUSES = "bonuses"
-    CARD = "card"
     KYC = "kyc"
     NOTIFICATIONS = "notifications"
     PAYEES = "payees"

@@ -8,8 +8,14 @@ import { getApiUrl } from '../../services/api';
 import { checkConnectivity } from '../connectivity/monitor';
 import { useSession } from '../session/SessionContext';
 
-// What a locked session may read.
+// What a locked session may read. Unlocking refetches the rest.
 const LOCKED_TOPICS = ['support', 'recovery'];
+
+async function refetchTopic(queryClient, topic) {
+  // Invalidation does not restart a first fetch, whose answer may be older than the event.
+  await queryClient.cancelQueries({ queryKey: [topic], type: 'active', fetchStatus: 'fetching' });
+  queryClient.invalidateQueries({ queryKey: [topic] });
+}
 
 /** Keeps the session's socket open, and refetches the queries that its events name. */
 export function LiveUpdates() {
@@ -22,11 +28,7 @@ export function LiveUpdates() {
   const invalidateTopics = useEffectEvent((topics) => {
     if (topics.includes('session')) refreshSession();
     for (const topic of topics) {
-      const isReadable = status !== 'locked' || LOCKED_TOPICS.includes(topic);
-      queryClient.invalidateQueries({
-        queryKey: [topic],
-        refetchType: isReadable ? 'active' : 'none',
-      });
+      if (status !== 'locked' || LOCKED_TOPICS.includes(topic)) refetchTopic(queryClient, topic);
     }
   });
 
