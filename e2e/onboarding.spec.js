@@ -80,7 +80,7 @@ test('explains a withdrawn approval from Home', async ({ phone, sandbox }) => {
   await phone.signIn(applicant);
 
   await sandbox.run('withdraw_identity_approval', { phone: applicant.phone });
-  await phone.tap('Get help');
+  await phone.tap('Details');
 
   await expect(phone.getByRole('heading', 'We need to check your ID again')).toBeVisible();
   await phone.capture('verification-withdrawn');

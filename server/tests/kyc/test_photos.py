@@ -77,6 +77,16 @@ def test_unusable_photo_is_refused_with_the_cause(applicant, data, expected_code
     assert response.json["code"] == expected_code
 
 
+def test_photo_with_a_damaged_exif_tag_is_refused(applicant):
+    exif = build_exif(Orientation=QUARTER_TURN_ORIENTATION, Model="phone").tobytes()
+    # Replaces the text tag Model with the numeric tag ImageWidth.
+    damaged_exif = exif.replace(b"\x01\x10\x00\x02", b"\x01\x00\x00\x02")
+
+    response = applicant.upload_photo("selfie", build_photo(exif=damaged_exif))
+
+    assert response.json["code"] == "photo_corrupt"
+
+
 def test_stored_photo_has_no_metadata(applicant):
     data = build_photo(exif=build_exif(Model="secret"), comment="secret", xmp=b"secret")
 

@@ -1,5 +1,6 @@
 """Checks an uploaded photo and re-encodes it without metadata."""
 
+import struct
 from io import BytesIO
 
 from flask import request
@@ -48,8 +49,8 @@ def sanitize_photo(data: bytes) -> bytes:
         raise PhotoUnsupportedError from None
     except Image.DecompressionBombError:
         raise PhotoTooLargeError(**SIZE_LIMITS) from None
-    except (OSError, SyntaxError, ValueError):
-        # Pillow reports a damaged PNG chunk as SyntaxError.
+    except (OSError, SyntaxError, ValueError, LookupError, TypeError, struct.error):
+        # Pillow has no one error type for damaged pixel data, chunks and EXIF tags.
         raise PhotoCorruptError from None
 
     upright_image.info.clear()

@@ -9,7 +9,11 @@ import { PhotoCapture } from './PhotoCapture';
 jest.mock('expo-linking', () => ({ openSettings: jest.fn() }));
 
 const CameraPreview = () => null;
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+
+async function pressButton(name) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
+}
 
 function renderCapture({ photoKind = 'id_front', permission = 'granted' } = {}) {
   const camera = { CameraPreview, getPermission: jest.fn(async () => permission) };

@@ -20,18 +20,24 @@ function IdDetailsForm({ draft, screenProps }) {
   const savedDetails = useVerification().data.details ?? EMPTY_DETAILS;
   const saveDetails = useSaveIdentityDetails();
 
-  function handleSaved({ details }, { resetForm }) {
-    resetForm({ values: details });
-    navigation.navigate('PhotoChecklist');
+  // It returns a promise, so that Formik ends the submission by itself.
+  async function submitDetails(values, { resetForm, setFieldError }) {
+    saveDetails.mutate(values, {
+      onSuccess({ details }) {
+        resetForm({ values: details });
+        navigation.navigate('PhotoChecklist');
+      },
+      onError(error) {
+        // The phone's clock can be ahead of the server's.
+        if (error.details.json?.birth_date) setFieldError('birth_date', 'kyc:details.underage');
+      },
+    });
   }
   const formik = useFormik({
     initialValues: draft ?? savedDetails,
     validationSchema: detailsSchema,
     validateOnMount: true,
-    onSubmit: async (values, helpers) =>
-      saveDetails.mutate(values, {
-        onSuccess: (verification) => handleSaved(verification, helpers),
-      }),
+    onSubmit: submitDetails,
   });
 
   const { values, errors } = formik;

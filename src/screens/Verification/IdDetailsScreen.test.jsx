@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { mockApi, renderWithProviders } from '../../../jest/render';
+import { buildErrorResponse, mockApi, renderWithProviders } from '../../../jest/render';
 import { StackNavigator } from '../../navigation/StackNavigator';
 import { verificationRoutes } from './routes';
 
@@ -62,4 +62,16 @@ test('keeps the day of a birth date picked at midnight', async () => {
   await act(() => screen.UNSAFE_getByType(DatePicker).props.onSelect(new Date(2000, 4, 15)));
 
   expect(secureStore.setItem.mock.lastCall[1]).toContain('"birth_date":"2000-05-15"');
+});
+
+test('shows the server’s age refusal beside the birth date', async () => {
+  const details = { json: { birth_date: ['Must be 18+'] } };
+  await renderForm({
+    draft: { token: TOKEN, values: DRAFT_VALUES },
+    routes: { 'PUT /kyc/details': () => buildErrorResponse(422, 'validation_failed', details) },
+  });
+
+  fireEvent.press(screen.getByRole('button', { name: 'Continue' }));
+
+  expect(await screen.findByText('Must be 18+')).toBeOnTheScreen();
 });
