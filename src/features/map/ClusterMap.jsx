@@ -12,7 +12,10 @@ import { MarkerPill, PositionDot } from './MarkerPill';
 import { fitRegion, STREET_DELTA } from './regions';
 import { useMapCamera } from './useMapCamera';
 
-export const FLOATING_STYLE = { boxShadow: '0 4px 16px rgba(0, 0, 0, 0.18)' };
+// A shadow does not show on a dark map, so the first layer is an outline.
+export const FLOATING_STYLE = {
+  boxShadow: '0 0 0 1px rgba(154, 167, 178, 0.35), 0 4px 16px rgba(0, 0, 0, 0.18)',
+};
 // A zoom smaller than this would not separate a cluster's members.
 const MIN_ZOOM_FACTOR = 1.3;
 
