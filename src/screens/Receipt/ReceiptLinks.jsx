@@ -7,12 +7,14 @@ import { useFormat } from '../../hooks/useFormat';
 import { selectCashbackExplanation } from './cashbackExplanation';
 
 /** The explanation of the cashback, and the screens that relate to the transaction. */
-export function ReceiptLinks({ transaction, links }) {
+export function ReceiptLinks({ transaction, links, isNew }) {
   const { t } = useTranslation('receipt');
   const { formatMoney, formatRate } = useFormat();
   const navigation = useNavigation();
   const explanation = selectCashbackExplanation(transaction);
-  if (!explanation && links.length === 0) return null;
+  // The confirm sheet has just shown the standard cashback.
+  const hasExplanation = explanation !== null && !(isNew && explanation === 'standard');
+  if (!hasExplanation && links.length === 0) return null;
 
   // `navigate` would replace this receipt's params instead of opening a second one.
   const openScreen = (route, params) =>
@@ -20,7 +22,7 @@ export function ReceiptLinks({ transaction, links }) {
 
   return (
     <RowGroup>
-      {explanation && (
+      {hasExplanation && (
         <ListRow
           icon={Sparkles}
           iconTone={transaction.cashback_minor > 0 ? 'accent' : 'text'}

@@ -60,7 +60,7 @@ function Receipt({ transaction, isNew }) {
       {Boolean(transaction.note) && <Note text={transaction.note} />}
       <DetailList rows={rows} />
       <ReceiptTiles transaction={transaction} tiles={tiles} />
-      <ReceiptLinks transaction={transaction} links={links} />
+      <ReceiptLinks transaction={transaction} links={links} isNew={isNew} />
     </View>
   );
 }
