@@ -1,3 +1,4 @@
+import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { View } from 'react-native';
 
@@ -6,7 +7,11 @@ import { ListRow } from './ListRow';
 import { RowGroup } from './Panel';
 import { Sheet } from './Sheet';
 
-/** Picks one of `options`: `{ value, label, description, icon }`. It closes on selection. */
+export function RadioMark({ isSelected }) {
+  return <Icon icon={isSelected ? CircleCheck : Circle} tone={isSelected ? 'accent' : 'control'} />;
+}
+
+/** Picks one of `options`: `{ value, label, description, icon or leading }`. It closes on selection. */
 export function OptionSheet({ options, value, onSelect, onClose, ...sheetProps }) {
   function selectOption(option) {
     onClose();
@@ -24,7 +29,8 @@ export function OptionSheet({ options, value, onSelect, onClose, ...sheetProps }
               title={option.label}
               subtitle={option.description}
               icon={option.icon}
-              trailing={option.value === value && <Icon icon={CircleCheck} tone="accent" />}
+              leading={option.leading}
+              trailing={<RadioMark isSelected={option.value === value} />}
               onPress={() => selectOption(option)}
             />
           ))}

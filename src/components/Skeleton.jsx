@@ -13,12 +13,15 @@ import { RowGroup } from './Panel';
 
 export function Skeleton({ width = '100%', height, radius = 20 }) {
   const { colors } = useTheme();
-  const opacity = useSharedValue(0.55);
-  useEffect(() => opacity.set(withRepeat(withTiming(1, { duration: 700 }), -1, true)), [opacity]);
+  const opacity = useSharedValue(0.3);
+  useEffect(
+    () => opacity.set(withRepeat(withTiming(0.55, { duration: 700 }), -1, true)),
+    [opacity],
+  );
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   return (
     <Animated.View
-      style={[{ width, height, borderRadius: radius, backgroundColor: colors.border }, pulseStyle]}
+      style={[{ width, height, borderRadius: radius, backgroundColor: colors.control }, pulseStyle]}
     />
   );
 }

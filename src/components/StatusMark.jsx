@@ -8,7 +8,7 @@ import { SOFT_BACKGROUND_CLASSES } from './tones';
 const CORE_CLASSES = {
   accent: 'bg-brand',
   danger: 'bg-danger',
-  warning: 'bg-warning',
+  warning: 'bg-amber',
   info: 'bg-info',
 };
 
@@ -30,7 +30,11 @@ export function StatusMark({ icon, tone = 'accent', size = 104 }) {
           className={`items-center justify-center rounded-full ${CORE_CLASSES[tone]}`}
           style={{ width: size * 0.65, height: size * 0.65 }}
         >
-          <Icon icon={icon} tone={tone === 'accent' ? 'ink' : 'surface'} size={size * 0.32} />
+          <Icon
+            icon={icon}
+            tone={['accent', 'warning'].includes(tone) ? 'ink' : 'surface'}
+            size={size * 0.32}
+          />
         </View>
       </Animated.View>
     </View>

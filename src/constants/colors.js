@@ -3,6 +3,7 @@
 const fixedColors = {
   ink: '#151C23',
   brand: '#7EE081',
+  amber: '#FFC266',
   white: '#FFFFFF',
   'switch-on': '#1F9D4D',
   'on-card': '#D5DCE1',

@@ -1,10 +1,10 @@
-import CircleCheck from 'lucide-react-native/icons/circle-check';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
-import { EmptyState, Icon, ListRow, RowGroup, SearchField } from '../../components';
+import { EmptyState, ListRow, RadioMark, RowGroup, SearchField } from '../../components';
 import { buildSearchKey, createSearchMatcher } from '../../utils/search';
 
 export function DistrictList({ districts, district, onSelect, notice }) {
@@ -34,8 +34,10 @@ export function DistrictList({ districts, district, onSelect, notice }) {
                   role="radio"
                   aria-checked={name === district}
                   title={name}
-                  value={String(count)}
-                  trailing={name === district && <Icon icon={CircleCheck} tone="accent" />}
+                  icon={MapPin}
+                  iconTone={name === district ? 'accent' : 'text'}
+                  subtitle={t('placeCount', { count })}
+                  trailing={<RadioMark isSelected={name === district} />}
                   onPress={() => onSelect(name)}
                 />
               ))}

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
 
-import { Icon, OptionSheet, PhoneField, Skeleton, Text } from '../../components';
+import { Icon, MerchantAvatar, OptionSheet, PhoneField, Skeleton, Text } from '../../components';
 import { normalizePhoneNumber } from '../../utils/phone';
 
 /** The number with its operator. `refusalReason` is why the operator refused this pair. */
@@ -42,7 +42,11 @@ export function NumberField({ inputRef, recipient, operators, refusalReason }) {
       <OptionSheet
         isVisible={isChoosingOperator}
         title={t('operator')}
-        options={operators.map(({ id, name }) => ({ value: id, label: name }))}
+        options={operators.map(({ id, name }) => ({
+          value: id,
+          label: name,
+          leading: <MerchantAvatar name={name} />,
+        }))}
         value={operator?.id}
         onSelect={recipient.selectOperator}
         onClose={() => setIsChoosingOperator(false)}
