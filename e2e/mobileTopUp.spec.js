@@ -134,6 +134,19 @@ test('offers typing when the shared contacts lack the person', async ({ phone, s
   await phone.capture('contacts-limited-no-match');
 });
 
+test('lists a contact that is added to a limited access', async ({ phone, sandbox }) => {
+  await phone.signIn(await sandbox.createCardholder(), { contactsAccess: 'limited', contacts: [] });
+  await phone.tap('Mobile');
+  await phone.tap('Contacts');
+  await phone.expectText('No contacts shared yet');
+  await phone.capture('contacts-limited-empty');
+  await phone.configureDevice({ contacts: [{ name: 'Zaur', numbers: ['050 555 01 90'] }] });
+
+  await phone.tap('Choose contacts');
+
+  await expect(phone.getButton(/Zaur/)).toBeVisible();
+});
+
 test('explains a landline', async ({ phone, sandbox }) => {
   await phone.signIn(await sandbox.createCardholder({ balance_minor: 5000 }));
   await startMobileTopUp(phone, '5');

@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { renderWithProviders } from '../../../jest/render';
 import { ContactPicker } from './ContactPicker';
@@ -18,7 +18,7 @@ async function renderPicker(adapterOverrides) {
   return { contacts, onSelect };
 }
 
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
+const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 test('selects one of a contact’s mobiles', async () => {
   const { onSelect } = await renderPicker();

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { AmountDisplay, AmountKeypad, AmountPresets, Text } from '../../components';
 import { AvailableBalance, QuoteStatus } from '../../features/payment/QuoteStatus';
 import { useIsCompact } from '../../hooks/useIsCompact';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { isLimitProblem, LimitProblem } from './LimitProblem';
 
 const PRESET_AMOUNTS_MINOR = [100, 300, 500, 1000, 2000];
@@ -16,9 +17,10 @@ function findMissingInput(entry, { phone, operator, isLookingUp }) {
 
 export function AmountSection({ entry, recipient, quoteState, hasNumberError }) {
   const isCompact = useIsCompact();
+  const isOnline = useIsOnline();
   const { problem } = quoteState;
   const isAmountRefused = problem?.code === 'insufficient_balance' || isLimitProblem(problem);
-  const hasRoomForPresets = !isCompact || !(problem || hasNumberError);
+  const hasRoomForPresets = !isCompact || (isOnline && !problem && !hasNumberError);
 
   return (
     <>
