@@ -14,6 +14,7 @@ from dev.sandbox.app import create_sandbox
 from dev.sandbox.faults import register_api_faults
 from dev.sandbox.push import SandboxPushClient
 from dev.sandbox.store import store
+from dev.sandbox.three_d_secure import rewrite_challenge_url
 from dev.settings import DevEnvironment, build_settings
 from zumrud.app import create_app
 
@@ -47,6 +48,7 @@ def create_apps(
     # The browser preview runs on another origin.
     CORS(api, expose_headers=["ETag"], max_age=600)
     register_api_faults(api)
+    api.after_request(rewrite_challenge_url)
     return DevApps(api, create_sandbox(api, http_client))
 
 

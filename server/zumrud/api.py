@@ -4,7 +4,6 @@ from flask import Flask
 from flask_smorest import Api
 
 from zumrud.account import routes as account_routes
-from zumrud.auth import commands as auth_commands
 from zumrud.auth import routes as auth_routes
 from zumrud.billers import commands as billers_commands
 from zumrud.billers import routes as billers_routes
@@ -22,6 +21,7 @@ from zumrud.partners import commands as partners_commands
 from zumrud.partners import routes as partners_routes
 from zumrud.payees import routes as payees_routes
 from zumrud.payments import routes as payments_routes
+from zumrud.phone_change import commands as phone_change_commands
 from zumrud.profile import routes as profile_routes
 from zumrud.purchases import routes as purchases_routes
 from zumrud.reconciliation import commands as reconciliation_commands
@@ -57,11 +57,11 @@ BLUEPRINTS = [
     transfers_routes.blueprint,
 ]
 COMMAND_GROUPS = [
-    auth_commands.commands,
     billers_commands.commands,
     console_commands.commands,
     kyc_commands.commands,
     partners_commands.commands,
+    phone_change_commands.commands,
     reconciliation_commands.commands,
     terminals_commands.commands,
 ]

@@ -1,14 +1,19 @@
 """Server settings, read from environment variables. No secret has a default."""
 
+from typing import Annotated
+
 from flask import current_app
-from pydantic import BaseModel, Field, SecretStr
+from pydantic import AfterValidator, BaseModel, Field, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
+
+# Paths are appended to it, so a trailing slash is dropped.
+BaseUrl = Annotated[str, Field(pattern=r"^https?://"), AfterValidator(lambda url: url.rstrip("/"))]
 
 
 class ProviderSettings(BaseModel):
     """One provider's variables, such as SMS_URL and SMS_API_KEY."""
 
-    url: str
+    url: BaseUrl
     api_key: SecretStr
     timeout_seconds: float = 10
 
@@ -29,7 +34,7 @@ class Settings(BaseSettings):
     # Separates deployments that share one Redis, whose pub/sub ignores the database number.
     redis_key_prefix: str = "zumrud"
     # The address at which phones and providers reach this API.
-    public_url: str
+    public_url: BaseUrl
     trusted_proxy_count: int = Field(default=0, ge=0)
 
     secret_key: SecretStr = Field(min_length=32)

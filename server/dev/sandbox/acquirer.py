@@ -1,7 +1,6 @@
 """The acquirer. A card's number selects its behaviour; a token keeps only that and a digest."""
 
 from typing import Literal
-from urllib.parse import urlsplit
 from uuid import UUID, uuid4
 
 from flask import abort, request, url_for
@@ -65,14 +64,9 @@ def create_charge(charge_id: UUID) -> Record:
     elif card["behaviour"] == "no_challenge" or is_frictionless:
         charge |= SUCCEEDED
     else:
-        charge |= PENDING | {"challenge_url": build_challenge_url(charge_id, body["return_url"])}
+        url = url_for("three_d_secure.show_challenge", charge_id=charge_id, _external=True)
+        charge |= PENDING | {"challenge_url": url}
     return charges.put_if_absent(charge["id"], charge)
-
-
-def build_challenge_url(charge_id: UUID, return_url: str) -> str:
-    # `return_url` has the host by which the phone reached the API, so the phone can reach it.
-    path = url_for("three_d_secure.show_challenge", charge_id=charge_id)
-    return f"http://{urlsplit(return_url).hostname}:{urlsplit(request.host_url).port}{path}"
 
 
 @blueprint.get("/charges/<uuid:charge_id>")

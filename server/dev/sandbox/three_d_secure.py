@@ -1,8 +1,11 @@
 """The 3-D Secure page of the cardholder's bank. It answers any host, so a phone can open it."""
 
+import json
+from urllib.parse import urlsplit
 from uuid import UUID
 
 from flask import Blueprint, abort, redirect, render_template, request
+from flask import Response as FlaskResponse
 from werkzeug import Response
 
 from dev.sandbox.acquirer import charges, decide_challenge
@@ -26,6 +29,23 @@ TEXTS = {
 blueprint = Blueprint("three_d_secure", __name__, url_prefix="/3ds", template_folder="templates")
 
 
+def replace_hostname(url: str) -> str:
+    """Replace the loopback address, which a phone cannot reach, with the request's hostname."""
+    parts = urlsplit(url)
+    return parts._replace(netloc=f"{urlsplit(request.host_url).hostname}:{parts.port}").geturl()
+
+
+def rewrite_challenge_url(response: FlaskResponse) -> FlaskResponse:
+    """An `after_request` hook of the development API."""
+    if request.endpoint == "topups.get_topup" and (body := response.get_json()).get(
+        "challenge_url"
+    ):
+        response.data = json.dumps(
+            body | {"challenge_url": replace_hostname(body["challenge_url"])}
+        )
+    return response
+
+
 def get_charge(charge_id: UUID) -> Record:
     charge = charges.get(str(charge_id))
     # A charge that was cancelled before it arrived has no page.
@@ -36,7 +56,7 @@ def get_charge(charge_id: UUID) -> Record:
 def show_challenge(charge_id: UUID) -> Response | str:
     charge = get_charge(charge_id)
     if charge["status"] != "pending":
-        return redirect(charge["return_url"], 303)
+        return redirect(replace_hostname(charge["return_url"]), 303)
     language = Language(charge["language"])
     return render_template(
         "three_d_secure.html",
@@ -51,4 +71,4 @@ def show_challenge(charge_id: UUID) -> Response | str:
 def submit_challenge(charge_id: UUID) -> Response:
     charge = get_charge(charge_id)
     decide_challenge(charge_id, "approve" if request.form["decision"] == "approve" else "decline")
-    return redirect(charge["return_url"], 303)
+    return redirect(replace_hostname(charge["return_url"]), 303)

@@ -3,8 +3,10 @@ import pytest
 from tests.support.builders import build_cardholder
 from tests.support.purchases import close_account_and_card
 from zumrud.cards.models import CardStatus
-from zumrud.cards.service import find_card, find_card_by_number
+from zumrud.cards.service import find_card, find_card_by_number, issue_card
 from zumrud.cards.tasks import close_cards_at_processor
+from zumrud.database import db
+from zumrud.ledger.service import close_account, lock_account
 
 
 @pytest.fixture
@@ -56,3 +58,17 @@ def test_closure_erases_the_holder_name(cardholder):
     close_account_and_card(cardholder)
 
     assert find_card(cardholder.user.id).holder_name == ""
+
+
+def test_issuing_again_returns_the_card_while_the_processor_is_down(cardholder, sandbox):
+    sandbox.run("set_fault", target="processor", mode="server_error")
+
+    assert cardholder.client.post("/card").status_code == 200
+
+
+def test_card_that_is_issued_during_a_closure_is_closed(cardholder):
+    db.session.delete(find_card(cardholder.user.id))
+    close_account(lock_account(cardholder.user.id))
+    db.session.commit()
+
+    assert issue_card(cardholder.user).status == CardStatus.CLOSED

@@ -3,10 +3,14 @@ from uuid import uuid4
 
 import pytest
 from flask_jwt_extended import create_access_token
+from sqlalchemy import update
 
 from tests.support.auth import create_client, sign_in_by_sms
 from tests.support.builders import build_cardholder
 from zumrud.clock import get_current_time
+from zumrud.database import db
+from zumrud.sessions.models import UserSession
+from zumrud.sessions.service import authenticate_token, extend_idle_deadline
 
 
 @pytest.fixture
@@ -47,6 +51,22 @@ def test_request_extends_the_idle_deadline(cardholder, time_machine):
     time_machine.shift(timedelta(minutes=10))
 
     assert cardholder.client.get("/account").status_code == 200
+
+
+def test_request_that_overlaps_a_lock_does_not_unlock_the_session(cardholder, time_machine):
+    time_machine.shift(timedelta(minutes=1))
+    stale_session = authenticate_token(cardholder.client.token)
+    with db.engine.begin() as connection:
+        connection.execute(update(UserSession).values(unlocked_until=None))
+
+    extend_idle_deadline(stale_session)
+
+    assert cardholder.client.get("/account").status_code == 403
+
+
+@pytest.mark.parametrize("path", ["/account", "/auth/session", "/profile", "/transactions"])
+def test_account_data_is_not_stored_in_http_caches(cardholder, path):
+    assert cardholder.client.get(path).headers["Cache-Control"] == "no-store"
 
 
 def test_sign_out_takes_effect_at_once(cardholder):

@@ -30,6 +30,13 @@ def test_user_without_a_passcode_reaches_support():
     assert list_ticket_ids(client) == [ticket["id"]]
 
 
+def test_sign_up_does_not_see_the_threads_of_the_numbers_earlier_sign_up():
+    phone = generate_phone()
+    open_ticket(sign_in_by_sms(phone))
+
+    assert list_ticket_ids(sign_in_by_sms(phone)) == []
+
+
 def test_locked_out_user_reaches_support(cardholder):
     send_wrong_passcodes(cardholder.client, 5)
 

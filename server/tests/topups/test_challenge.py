@@ -15,10 +15,12 @@ from tests.support.bank_cards import (
 )
 from tests.support.builders import build_cardholder
 from tests.support.clients import send_isolated_request
+from zumrud.settings import get_settings
 from zumrud.topups.settlement import CHALLENGE_TIMEOUT
 from zumrud.topups.tasks import poll_topups
 
 WEBHOOK_PATH = "/webhooks/acquirer/charges"
+PHONE_HEADERS = {"Host": "laptop.test:8000"}
 
 
 def get_challenge_url(cardholder, transaction_id):
@@ -39,12 +41,29 @@ def test_bank_page_shows_the_amount(cardholder, pending_id, apps):
     assert "50.00\u00a0₼" in send_isolated_request(apps.sandbox, "GET", path).text
 
 
-def test_bank_page_has_the_host_by_which_the_phone_reached_the_api(cardholder):
-    response = cardholder.client.request(
-        "POST", "/topups", json=build_topup(), headers={"Host": "laptop.test:8000"}
+def test_return_url_ignores_the_host_header(cardholder, sandbox):
+    cardholder.client.request("POST", "/topups", json=build_topup(), headers=PHONE_HEADERS)
+
+    [charge] = sandbox.list_records("charges")
+    assert charge["return_url"] == f"{get_settings().public_url}/topups/return"
+
+
+def test_sandbox_bank_page_has_the_host_by_which_the_phone_reached_the_api(cardholder, pending_id):
+    response = cardholder.client.request("GET", f"/topups/{pending_id}", headers=PHONE_HEADERS)
+
+    assert urlsplit(response.json["challenge_url"]).hostname == "laptop.test"
+
+
+def test_sandbox_bank_page_returns_to_the_host_of_the_phone(pending_id, apps):
+    response = send_isolated_request(
+        apps.sandbox,
+        "POST",
+        f"/3ds/{pending_id}",
+        data={"decision": "approve"},
+        headers=PHONE_HEADERS,
     )
 
-    assert get_challenge_url(cardholder, response.json["id"]).hostname == "laptop.test"
+    assert urlsplit(response.location).hostname == "laptop.test"
 
 
 def test_declined_challenge_fails_the_topup(cardholder, pending_id, sandbox):

@@ -147,6 +147,15 @@ def test_retry_returns_the_topup_after_its_saved_card_is_deleted(cardholder):
     assert cardholder.client.post("/topups", body).json["id"] == first.json["id"]
 
 
+@pytest.mark.parametrize("mode", ["refusal", "server_error"])
+def test_retry_returns_the_topup_although_tokenization_fails(cardholder, sandbox, mode):
+    body = build_topup(card=build_card(NO_CHALLENGE_CARD))
+    first = cardholder.client.post("/topups", body)
+    sandbox.run("set_fault", target="acquirer", mode=mode)
+
+    assert cardholder.client.post("/topups", body).json["id"] == first.json["id"]
+
+
 def test_another_amount_under_the_same_key_is_refused(cardholder):
     body = build_topup()
     cardholder.client.post("/topups", body)

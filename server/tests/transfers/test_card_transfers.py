@@ -133,6 +133,15 @@ def test_retry_returns_the_transfer_after_its_saved_card_is_deleted(sender):
     assert sender.client.post("/transfers", body).json["id"] == first.json["id"]
 
 
+@pytest.mark.parametrize("mode", ["refusal", "server_error"])
+def test_retry_returns_the_transfer_although_tokenization_fails(sender, sandbox, mode):
+    body = sender.build_payment(1_000, card_number=CHALLENGE_CARD)
+    first = sender.client.post("/transfers", body)
+    sandbox.run("set_fault", target="acquirer", mode=mode)
+
+    assert sender.client.post("/transfers", body).json["id"] == first.json["id"]
+
+
 def test_saved_card_is_paid_without_its_number(sender):
     saved_card_id = pay_card(sender, save_card=True).json["saved_card_id"]
 

@@ -10,6 +10,7 @@ from tests.support.clients import run_in_parallel
 from zumrud.clock import get_current_time
 from zumrud.database import db
 from zumrud.ledger.service import close_account, lock_account
+from zumrud.phone_change.service import change_phone
 
 
 def build_body(sender, recipient, amount_minor):
@@ -181,3 +182,11 @@ def test_own_card_number_is_refused(sender, sandbox):
     card_number = sandbox.run("get_card_details", phone=sender.user.phone)["card_number"]
 
     assert post_transfer(sender, 100, card_number=card_number).json["code"] == "self_transfer"
+
+
+def test_retry_returns_the_transfer_after_the_recipients_number_changes(sender, recipient):
+    body = sender.build_payment(1_000, recipient_id=str(recipient.user.id))
+    first = sender.client.post("/transfers", body)
+    change_phone(recipient.user.phone, "+994995550100")
+
+    assert sender.client.post("/transfers", body).json["id"] == first.json["id"]

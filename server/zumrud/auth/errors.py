@@ -88,8 +88,3 @@ class SmsCodeExpiredError(ApiError):
 class SmsCodeAttemptsExhaustedError(ApiError):
     code = "sms_code_attempts_exhausted"
     message = "The code has no attempts left. Call POST /auth/code."
-
-
-class PhoneInUseError(ApiError):
-    code = "phone_in_use"
-    message = "new_phone belongs to another verified user."

@@ -12,8 +12,6 @@ from zumrud.cards.schemas import (
 from zumrud.providers.processor import CardDetails
 from zumrud.sessions.blueprint import ApiBlueprint, get_current_session, get_current_user
 
-NO_STORE_HEADERS = {"Cache-Control": "no-store"}
-
 blueprint = ApiBlueprint("cards", __name__)
 
 
@@ -34,8 +32,8 @@ def update_card_switches(body: dict[str, Any]) -> Card:
 @blueprint.post("/card/reveal")
 @blueprint.arguments(ApprovedRequestSchema)
 @blueprint.response(200, CardDetailsSchema)
-def reveal_card(body: dict[str, Any]) -> tuple[CardDetails, dict[str, str]]:
-    return controls.reveal_card(get_current_session(), body["approval"]), NO_STORE_HEADERS
+def reveal_card(body: dict[str, Any]) -> CardDetails:
+    return controls.reveal_card(get_current_session(), body["approval"])
 
 
 @blueprint.post("/card/freeze")
@@ -54,10 +52,10 @@ def unfreeze_card(body: dict[str, Any]) -> Card:
 @blueprint.post("/card/wallet/payload")
 @blueprint.arguments(ApprovedRequestSchema)
 @blueprint.response(200, WalletPayloadSchema)
-def create_wallet_payload(body: dict[str, Any]) -> tuple[dict[str, str], dict[str, str]]:
+def create_wallet_payload(body: dict[str, Any]) -> dict[str, str]:
     """Start provisioning. The app hands the payload to the phone's wallet."""
     payload = controls.create_wallet_payload(get_current_session(), body["approval"])
-    return {"payload": payload}, NO_STORE_HEADERS
+    return {"payload": payload}
 
 
 @blueprint.put("/card/wallet")

@@ -5,6 +5,7 @@ from uuid import UUID, uuid4
 
 from sqlalchemy import select
 
+from zumrud.card_numbers import mask_card_number
 from zumrud.database import db
 from zumrud.events import Topic, publish_change
 from zumrud.providers.acquirer import AcquirerClient, CardDetails, CardToken
@@ -41,6 +42,13 @@ def resolve_card(user_id: UUID, purpose: CardPurpose, choice: CardChoice) -> Tra
         is_save_requested=choice.save_card and choice.details is not None,
         label=choice.label,
     )
+
+
+def matches_card(transaction: Transaction, choice: CardChoice) -> bool:
+    """Compare by the masked number or the saved card's id, which needs no acquirer."""
+    if choice.details:
+        return transaction.destination == mask_card_number(choice.details.number)
+    return transaction.saved_card_id == choice.saved_card_id
 
 
 def attach_card(transaction: Transaction, card: TransactionCard) -> None:

@@ -5,7 +5,7 @@ from enum import StrEnum
 from functools import wraps
 from typing import Any
 
-from flask import g, request
+from flask import Response, g, request
 from flask_smorest import Blueprint
 
 from zumrud.request_parsing import RequestParser
@@ -53,8 +53,19 @@ def authorize_request(access: Access) -> None:
     g.user_session = session
 
 
+def forbid_caching(response: Response) -> Response:
+    """Keep account data out of the phone's HTTP cache. Only the shared catalogs have an ETag."""
+    if "ETag" not in response.headers:
+        response.headers["Cache-Control"] = "no-store"
+    return response
+
+
 class ApiBlueprint(Blueprint):  # type: ignore[misc]
     ARGUMENTS_PARSER = RequestParser()
+
+    def __init__(self, *args: Any, **kwargs: Any) -> None:
+        super().__init__(*args, **kwargs)
+        self.after_request(forbid_caching)
 
     def route(
         self, rule: str, *, access: Access = Access.UNLOCKED, **options: Any

@@ -7,7 +7,7 @@ from uuid import UUID
 from flask_jwt_extended import create_access_token, decode_token
 from flask_jwt_extended.exceptions import JWTExtendedException
 from jwt import PyJWTError
-from sqlalchemy import bindparam, select
+from sqlalchemy import bindparam, select, update
 
 from zumrud.clock import get_current_time
 from zumrud.database import db, run_after_commit
@@ -72,7 +72,11 @@ def mark_unlocked(session: UserSession) -> None:
 def extend_idle_deadline(session: UserSession) -> None:
     deadline = get_current_time() + IDLE_TIMEOUT
     if session.unlocked_until and deadline - session.unlocked_until > IDLE_DEADLINE_RESOLUTION:
-        session.unlocked_until = deadline
+        # The condition keeps a lock that committed after this request read the session.
+        statement = update(UserSession).where(
+            UserSession.id == session.id, UserSession.unlocked_until.is_not(None)
+        )
+        db.session.execute(statement.values(unlocked_until=deadline))
         db.session.commit()
 
 

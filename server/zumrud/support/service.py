@@ -8,26 +8,28 @@ from sqlalchemy.orm import selectinload
 from zumrud.clock import get_current_time
 from zumrud.database import db
 from zumrud.errors import NotFoundError
-from zumrud.sessions.errors import UnauthenticatedError
-from zumrud.sessions.models import RevocationReason, SessionState, UserSession
+from zumrud.sessions.models import SessionState, UserSession
+from zumrud.sessions.service import lock_session_user
 from zumrud.settings import get_settings
 from zumrud.staff_mail import queue_staff_mail
 from zumrud.support.errors import TicketFullError
 from zumrud.support.models import Sender, SupportMessage, SupportTicket, TicketStatus
 from zumrud.support.threads import append_message, has_message, publish_ticket_change
 from zumrud.transactions.models import Transaction
-from zumrud.users.service import lock_user
 
 MAX_LISTED_TICKET_COUNT = 100
 MAX_MESSAGE_COUNT = 200
 
 
 def select_visible_tickets(session: UserSession) -> Select[SupportTicket]:
-    """A locked session sees only what it opened while locked, until the unlocked user writes."""
+    """A session that has passed only the SMS code never sees another session's threads.
+
+    A locked session sees what it opened while locked, until the unlocked user writes there.
+    """
     query = select(SupportTicket).filter_by(user_id=session.user_id)
     if session.state == SessionState.LOCKED:
         return query.filter_by(session_id=session.id, session_state=SessionState.LOCKED)
-    return query
+    return query if session.is_trusted else query.filter_by(session_id=session.id)
 
 
 def list_tickets(session: UserSession) -> list[SupportTicket]:
@@ -45,7 +47,7 @@ def get_ticket(session: UserSession, ticket_id: UUID) -> SupportTicket:
 def create_ticket(
     session: UserSession, idempotency_key: UUID, text: str, transaction_id: UUID | None = None
 ) -> SupportTicket:
-    lock_open_user(session)
+    lock_session_user(session)
     first_attempt_id = db.session.scalar(
         select(SupportTicket.id).filter_by(session_id=session.id, idempotency_key=idempotency_key)
     )
@@ -71,7 +73,7 @@ def send_message(
     session: UserSession, ticket_id: UUID, idempotency_key: UUID, text: str
 ) -> SupportTicket:
     """Add the user's message, which reopens a closed ticket."""
-    lock_open_user(session)
+    lock_session_user(session)
     ticket = get_ticket(session, ticket_id)
     if has_message(ticket, idempotency_key):
         return ticket
@@ -87,7 +89,7 @@ def send_message(
 
 def mark_ticket_read(session: UserSession, ticket_id: UUID, newest_id: UUID) -> None:
     """Mark message `newest_id` and everything older, so that a later reply stays unread."""
-    lock_open_user(session)
+    lock_session_user(session)
     ticket = get_ticket(session, ticket_id)
     message_ids = [message.id for message in ticket.messages]
     if newest_id not in message_ids:
@@ -98,11 +100,6 @@ def mark_ticket_read(session: UserSession, ticket_id: UUID, newest_id: UUID) -> 
             ticket.unread_count -= 1
     publish_ticket_change(ticket)
     db.session.commit()
-
-
-def lock_open_user(session: UserSession) -> None:
-    if lock_user(session.user_id).closed_at:
-        raise UnauthenticatedError(reason=RevocationReason.ACCOUNT_CLOSED)
 
 
 def get_transaction(session: UserSession, transaction_id: UUID) -> Transaction:

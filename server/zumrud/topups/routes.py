@@ -1,7 +1,7 @@
 from typing import Any
 from uuid import UUID
 
-from flask import Response, url_for
+from flask import Response
 
 from zumrud.extensions import limiter
 from zumrud.providers.acquirer import Charge
@@ -33,8 +33,7 @@ def get_topup_options() -> dict[str, Any]:
 @blueprint.response(201, TransactionSchema)
 def create_topup(topup: service.TopupRequest) -> Transaction:
     """Charge a card. For a pending result, GET /topups/{transaction_id} has the 3-D Secure page."""
-    return_url = url_for(".return_from_challenge", _external=True)
-    return service.create_topup(get_current_user(), topup, return_url)
+    return service.create_topup(get_current_user(), topup)
 
 
 @blueprint.get("/topups/<uuid:transaction_id>")
@@ -51,14 +50,14 @@ def cancel_topup(transaction_id: UUID) -> Transaction:
     return service.cancel_topup(get_current_user().id, transaction_id)
 
 
-@blueprint.get("/topups/return", access=Access.PUBLIC)
+@blueprint.get(service.RETURN_PATH, access=Access.PUBLIC)
 @blueprint.response(200, {"type": "string"}, content_type="text/html")
 def return_from_challenge() -> Response:
     """An empty page for the bank's redirect. It changes nothing."""
     return Response(RETURN_PAGE)
 
 
-@blueprint.post("/topups/return", access=Access.PUBLIC)
+@blueprint.post(service.RETURN_PATH, access=Access.PUBLIC)
 @blueprint.response(200, {"type": "string"}, content_type="text/html")
 def return_from_challenge_by_post() -> Response:
     """The same page, for a bank that returns with a form."""

@@ -8,14 +8,14 @@ from sqlalchemy import select
 from zumrud.cards.errors import CardUnavailableError, KycNotApprovedError
 from zumrud.cards.service import is_own_card_number
 from zumrud.database import db
-from zumrud.errors import NotFoundError
+from zumrud.errors import ApiError, NotFoundError
 from zumrud.ledger.service import LockedAccount, lock_account
 from zumrud.providers.acquirer import AcquirerClient, Charge
 from zumrud.providers.client import ProviderRefusedError, ProviderUnavailableError
 from zumrud.providers.outcome import OutcomeStatus, PaymentOutcome
-from zumrud.saved_cards.errors import SavedCardNotFoundError
 from zumrud.saved_cards.models import CardPurpose
-from zumrud.saved_cards.transaction_cards import CardChoice, attach_card, resolve_card
+from zumrud.saved_cards.transaction_cards import CardChoice, attach_card, matches_card, resolve_card
+from zumrud.settings import get_settings
 from zumrud.topups.errors import OwnIssuerCardError
 from zumrud.topups.models import TopupChallenge
 from zumrud.topups.settlement import apply_charge
@@ -31,6 +31,8 @@ from zumrud.users.models import KycStatus, User
 MIN_TOPUP_MINOR = 100
 MAX_TOPUP_MINOR = 500_000
 TOPUP_FEE_MINOR = 0
+# The bank sends the cardholder here after 3-D Secure.
+RETURN_PATH = "/topups/return"
 
 
 @dataclass(frozen=True)
@@ -46,12 +48,12 @@ class Topup:
     challenge_url: str | None
 
 
-def create_topup(user: User, request: TopupRequest, return_url: str) -> Transaction:
-    """Charge a card. The bank sends the cardholder to `return_url` after 3-D Secure."""
+def create_topup(user: User, request: TopupRequest) -> Transaction:
     try:
-        return charge_card(user, request, return_url)
-    except SavedCardNotFoundError:
-        # The card can be deleted by the time that a top-up is retried.
+        return charge_card(user, request)
+    except ApiError:
+        # The card is resolved before the key is looked up. By the time of a retry it can be
+        # deleted or refused, and an error would make the app charge it under a new key.
         first_attempt = find_by_idempotency_key(user.id, request.idempotency_key)
         if first_attempt and not first_attempt.refusal and matches_request(first_attempt, request):
             return first_attempt
@@ -62,11 +64,11 @@ def matches_request(transaction: Transaction, request: TopupRequest) -> bool:
     return (
         transaction.type == TransactionType.TOPUP_CARD
         and transaction.amount_minor == request.amount_minor
-        and transaction.saved_card_id == request.card.saved_card_id
+        and matches_card(transaction, request.card)
     )
 
 
-def charge_card(user: User, request: TopupRequest, return_url: str) -> Transaction:
+def charge_card(user: User, request: TopupRequest) -> Transaction:
     if request.card.details and is_own_card_number(request.card.details.number):
         raise OwnIssuerCardError
     card = resolve_card(user.id, CardPurpose.TOPUP, request.card)
@@ -92,7 +94,7 @@ def charge_card(user: User, request: TopupRequest, return_url: str) -> Transacti
     db.session.commit()
 
     with suppress(ProviderUnavailableError):
-        apply_charge(draft, request_charge(user, draft, card.token, return_url))
+        apply_charge(draft, request_charge(user, draft, card.token))
         db.session.commit()
     return draft
 
@@ -104,7 +106,7 @@ def check_topup_allowed(user: User, account: LockedAccount) -> None:
         raise CardUnavailableError
 
 
-def request_charge(user: User, transaction: Transaction, token: str, return_url: str) -> Charge:
+def request_charge(user: User, transaction: Transaction, token: str) -> Charge:
     try:
         return AcquirerClient().create_charge(
             transaction.id,
@@ -112,7 +114,7 @@ def request_charge(user: User, transaction: Transaction, token: str, return_url:
             transaction.amount_minor,
             is_card_on_file=transaction.saved_card_id is not None,
             language=user.language,
-            return_url=return_url,
+            return_url=get_settings().public_url + RETURN_PATH,
         )
     except ProviderRefusedError as error:
         return Charge(PaymentOutcome(OutcomeStatus.FAILED, error.reason))

@@ -7,12 +7,12 @@ from zumrud.card_numbers import mask_card_number
 from zumrud.database import db
 from zumrud.debits.postings import start_debit
 from zumrud.debits.quotes import Quote, build_quote
+from zumrud.errors import ApiError
 from zumrud.ledger.service import Entry, lock_account, lock_accounts, post_entries
 from zumrud.localization import Money
 from zumrud.notifications.service import notify_user
-from zumrud.saved_cards.errors import SavedCardNotFoundError
 from zumrud.saved_cards.models import CardPurpose
-from zumrud.saved_cards.transaction_cards import CardChoice, attach_card, resolve_card
+from zumrud.saved_cards.transaction_cards import CardChoice, attach_card, matches_card, resolve_card
 from zumrud.sessions.models import UserSession
 from zumrud.transactions.models import Transaction, TransactionStatus, TransactionType
 from zumrud.transactions.service import (
@@ -42,8 +42,9 @@ def create_transfer(session: UserSession, request: TransferRequest) -> Transacti
     verify_approval(session, request.approval)
     try:
         return send_transfer(session.user, request)
-    except (RecipientNotFoundError, SavedCardNotFoundError):
-        # The destination can be gone by the time that a paid transfer is retried.
+    except ApiError:
+        # The destination is resolved before the key is looked up. By the time of a retry it can
+        # be gone, changed or refused, and an error would make the app pay under a new key.
         first_attempt = find_by_idempotency_key(session.user_id, request.idempotency_key)
         if first_attempt and not first_attempt.refusal and matches_request(first_attempt, request):
             return first_attempt
@@ -59,9 +60,7 @@ def matches_request(transaction: Transaction, request: TransferRequest) -> bool:
         return False
     if isinstance(destination, UUID):
         return transaction.counterparty_user_id == destination
-    if destination.details:
-        return transaction.destination == mask_card_number(destination.details.number)
-    return transaction.saved_card_id == destination.saved_card_id
+    return matches_card(transaction, destination)
 
 
 def send_transfer(sender: User, request: TransferRequest) -> Transaction:

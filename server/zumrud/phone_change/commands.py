@@ -1,18 +1,12 @@
 import click
 from flask.cli import AppGroup
 
-from zumrud.auth.errors import PhoneInUseError
-from zumrud.auth.phone_change import change_phone
+from zumrud.command_arguments import parse_phone
 from zumrud.errors import NotFoundError
-from zumrud.phone_numbers import normalize_phone_number
+from zumrud.phone_change.errors import PhoneInUseError
+from zumrud.phone_change.service import change_phone
 
 commands = AppGroup("users", help="Manage users.")
-
-
-def parse_phone(text: str) -> str:
-    if phone := normalize_phone_number(text):
-        return phone
-    raise click.BadParameter(f"{text!r} is not an Azerbaijani mobile number.")
 
 
 @commands.command("change-phone")

@@ -1,8 +1,14 @@
 import pytest
+from sqlalchemy import select
 
+from dev.cardholders import credit_balance
 from tests.support.auth import sign_in_by_sms
 from tests.support.builders import PASSCODE_APPROVAL, build_cardholder
+from tests.support.kyc import build_applicant
+from tests.support.tickets import open_ticket
 from zumrud.database import db
+from zumrud.kyc.models import IdentityDraft
+from zumrud.support.models import SupportTicket
 
 OLD_PHONE = "+994501234567"
 NEW_PHONE = "+994557654321"
@@ -44,12 +50,38 @@ def test_change_revokes_the_sessions(cardholder, change_phone):
 
 
 def test_number_of_an_unfinished_sign_up_is_taken_over(cardholder, change_phone):
-    unfinished_client = sign_in_by_sms(NEW_PHONE)
+    sign_in_by_sms(NEW_PHONE)
 
     change_phone()
 
     assert cardholder.user.phone == NEW_PHONE
+
+
+def test_unfinished_sign_up_is_signed_out(change_phone):
+    unfinished_client = sign_in_by_sms(NEW_PHONE)
+
+    change_phone()
+
     assert unfinished_client.get("/auth/session").status_code == 401
+
+
+@pytest.mark.parametrize("model", [IdentityDraft, SupportTicket])
+def test_personal_data_of_an_unfinished_sign_up_is_erased(change_phone, model):
+    applicant = build_applicant(NEW_PHONE)
+    applicant.save_details()
+    open_ticket(applicant.client)
+
+    change_phone()
+
+    assert db.session.scalars(select(model)).all() == []
+
+
+def test_number_of_an_unfinished_sign_up_with_a_balance_is_refused(cardholder, change_phone):
+    credit_balance(build_applicant(NEW_PHONE).user, 100)
+
+    change_phone()
+
+    assert cardholder.user.phone == OLD_PHONE
 
 
 def test_number_of_a_verified_user_is_refused(change_phone):
