@@ -50,6 +50,10 @@ def test_invalid_nickname_is_refused(cardholder, nickname):
     assert "nickname" in save_payee(cardholder, nickname).json["details"]["json"]
 
 
+def test_card_number_in_a_nickname_is_masked(cardholder):
+    assert save_payee(cardholder, "4111 1111 1111 1111").json["nickname"] == "•••• 1111"
+
+
 def test_payee_count_is_limited(cardholder, monkeypatch):
     monkeypatch.setattr(service, "MAX_PAYEE_COUNT", 1)
     save_payee(cardholder)

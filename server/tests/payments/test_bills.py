@@ -8,6 +8,9 @@ from tests.support.payments import (
     deactivate_biller,
     pay_bill,
 )
+from zumrud.billers.service import get_biller
+from zumrud.payments import service
+from zumrud.payments.lookups import look_up_due
 
 INVOICE = {"biller_id": "asan", "subscriber_no": "1020304050"}
 PARKING = {"biller_id": "azparking", "subscriber_no": "10-AB-123"}
@@ -95,6 +98,14 @@ def test_retry_of_a_paid_bill_returns_the_first_payment(cardholder):
 def test_bill_with_a_pending_payment_is_not_paid_twice(cardholder, sandbox):
     sandbox.run("hold_biller_payments", subscriber_no=SUBSCRIBER_NO)
     pay_bill(cardholder, 4_500)
+
+    assert pay_bill(cardholder, 4_500).json["code"] == "payment_in_progress"
+
+
+def test_bill_that_is_paid_during_the_lookup_is_not_paid_twice(cardholder, monkeypatch):
+    stale_lookup = look_up_due(get_biller("azerishiq"), SUBSCRIBER_NO)
+    pay_bill(cardholder, 4_500)
+    monkeypatch.setattr(service, "look_up_due", lambda biller, subscriber_no: stale_lookup)
 
     assert pay_bill(cardholder, 4_500).json["code"] == "payment_in_progress"
 

@@ -4,6 +4,7 @@ from sqlalchemy import delete, func, select
 
 from zumrud.billers.models import Biller, BillerCategory
 from zumrud.billers.service import check_biller_active, get_biller, normalize_subscriber_no
+from zumrud.card_masking import mask_card_numbers
 from zumrud.database import db
 from zumrud.errors import NotFoundError
 from zumrud.events import Topic, publish_change
@@ -55,7 +56,7 @@ def save_payee(user_id: UUID, biller_id: str, subscriber_no: str | None, nicknam
         check_payee_count(user_id)
         payee = Payee(user_id=user_id, subscriber_no=subscriber_no)
     payee.biller = biller
-    payee.nickname = nickname
+    payee.nickname = mask_card_numbers(nickname)
     db.session.add(payee)
     publish_change(user_id, Topic.PAYEES)
     db.session.commit()
@@ -70,7 +71,7 @@ def check_payee_count(user_id: UUID) -> None:
 
 def rename_payee(user_id: UUID, payee_id: UUID, nickname: str) -> Payee:
     payee = lock_payee(user_id, payee_id)
-    payee.nickname = nickname
+    payee.nickname = mask_card_numbers(nickname)
     publish_change(user_id, Topic.PAYEES)
     db.session.commit()
     return payee

@@ -63,8 +63,10 @@ def start_run(account: LockedAccount, payee: Payee, lookup: DueLookup) -> Autopa
     try:
         if lookup.refusal:
             raise lookup.refusal
+        if amount_minor and amount_minor > max_minor:
+            raise AutopayMaximumExceededError
         if amount_minor:
-            run.transaction = start_autopay_debit(account, payee, amount_minor, max_minor)
+            run.transaction = start_autopay_debit(account, payee, lookup, amount_minor)
     except PaymentRefusedError as error:
         if isinstance(error, RETRYABLE_ERRORS) and get_current_time() < scheduled_at + RETRY_WINDOW:
             return None
@@ -76,11 +78,9 @@ def start_run(account: LockedAccount, payee: Payee, lookup: DueLookup) -> Autopa
 
 
 def start_autopay_debit(
-    account: LockedAccount, payee: Payee, amount_minor: int, max_minor: int
+    account: LockedAccount, payee: Payee, lookup: DueLookup, amount_minor: int
 ) -> Transaction:
-    if amount_minor > max_minor:
-        raise AutopayMaximumExceededError
     draft = build_draft(payee.user_id, payee.biller, payee.subscriber_no, amount_minor)
-    check_payment(draft, account.balance_minor, payee.biller, due_minor=amount_minor)
+    check_payment(draft, account.balance_minor, payee.biller, lookup)
     start_debit(account, draft)
     return draft
