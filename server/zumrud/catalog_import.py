@@ -38,7 +38,7 @@ class SpreadsheetDecimal(fields.Decimal):
         return super()._deserialize(text, attr, data, **kwargs)
 
 
-def normalize_identifier(text: str) -> str:
+def convert_to_snake_case(text: str) -> str:
     """Turn a header or an enum cell such as "Auto parts" into auto_parts."""
     return re.sub(r"[\s_-]+", "_", text.strip().replace("İ", "i").lower())
 
@@ -65,6 +65,20 @@ def read_catalog(path: Path, schema: Schema) -> list[CatalogRow]:
     return rows
 
 
+def find_repeats(rows: list[CatalogRow], column: str, *scope_columns: str) -> list[str]:
+    """Name each row whose `column` repeats that of an earlier row with equal `scope_columns`."""
+    first_number_by_key: dict[tuple[Any, ...], int] = {}
+    problems = []
+    for row in rows:
+        key = tuple(row.values[name] for name in (column, *scope_columns))
+        first_number = first_number_by_key.setdefault(key, row.number)
+        if first_number != row.number:
+            problems.append(
+                f"Row {row.number}, column {column} ({key[0]!r}): Repeats row {first_number}."
+            )
+    return problems
+
+
 def read_text(path: Path) -> str:
     if path.stat().st_size > MAX_FILE_BYTES:
         raise CatalogError(f"The file is larger than {MAX_FILE_BYTES} bytes.")
@@ -82,7 +96,7 @@ def parse_table(
     for delimiter in DELIMITERS:
         records = parse_records(text, delimiter)
         for index, (number, cells) in enumerate(records):
-            header = [normalize_identifier(cell) for cell in cells]
+            header = [convert_to_snake_case(cell) for cell in cells]
             if required_columns <= set(header):
                 if repeated := {name for name in header if name and header.count(name) > 1}:
                     raise CatalogError(f"Row {number}: repeated columns {sorted(repeated)}.")

@@ -1,5 +1,6 @@
 """Time helpers. Storage uses UTC; days, months and schedules use Baku time."""
 
+import math
 from datetime import UTC, date, datetime, time, timedelta
 from zoneinfo import ZoneInfo
 
@@ -8,6 +9,11 @@ BAKU_TIMEZONE = ZoneInfo("Asia/Baku")
 
 def get_current_time() -> datetime:
     return datetime.now(UTC)
+
+
+def count_seconds_until(deadline: datetime) -> int:
+    """Round up, and return 0 for a past `deadline`."""
+    return max(0, math.ceil((deadline - get_current_time()).total_seconds()))
 
 
 def get_local_date(moment: datetime) -> date:

@@ -1,24 +1,18 @@
 """Azerbaijani mobile numbers."""
 
 import re
-import unicodedata
+
+from zumrud.identifiers import remove_separators
 
 # The prefixes are those of libphonenumber's carrier data.
 MOBILE_NUMBER_PATTERN = re.compile(
     r"(?:\+994|00994|994)?0?(?P<national_number>(?:10|50|51|55|60|70|77|99)[0-9]{7})"
 )
-# Unicode categories of spaces, dashes, brackets and direction marks.
-SEPARATOR_CATEGORIES = {"Zs", "Pd", "Ps", "Pe", "Cf"}
-
-
-def is_separator(character: str) -> bool:
-    return character in ".\t\r\n" or unicodedata.category(character) in SEPARATOR_CATEGORIES
 
 
 def normalize_phone_number(text: str) -> str | None:
     """Return `text` in E.164 form, or None unless it is an Azerbaijani mobile number."""
-    compact_text = "".join(character for character in text if not is_separator(character))
-    match = MOBILE_NUMBER_PATTERN.fullmatch(compact_text)
+    match = MOBILE_NUMBER_PATTERN.fullmatch(remove_separators(text))
     return f"+994{match['national_number']}" if match else None
 
 

@@ -113,7 +113,7 @@ def pay_foreign_website(client: SeedClient, has_online_enabled: bool) -> None:
     )
 
 
-def ask_about_decline(client: SeedClient) -> None:
+def open_decline_ticket(client: SeedClient) -> None:
     [declined_purchase, *_] = client.call_api("GET", "/account")["recent_transactions"]
     client.create_record(
         "/support/tickets",
@@ -122,7 +122,7 @@ def ask_about_decline(client: SeedClient) -> None:
     )
 
 
-def answer_about_decline(client: SeedClient) -> None:
+def reply_to_decline_ticket(client: SeedClient) -> None:
     reply_to_ticket(
         client.phone,
         "Hello, Aysel! Online payments are probably turned off. Tap your card on Home, "
@@ -130,7 +130,7 @@ def answer_about_decline(client: SeedClient) -> None:
     )
 
 
-def thank_agent(client: SeedClient) -> None:
+def send_closing_message(client: SeedClient) -> None:
     ticket_path = f"/support/tickets/{client.call_api('GET', '/support/tickets')['items'][0]['id']}"
     ticket = client.create_record(f"{ticket_path}/messages", text="That worked, thank you!")
     client.call_api("POST", f"{ticket_path}/read", {"newest_id": ticket["messages"][-1]["id"]})

@@ -142,10 +142,10 @@ def build_occasional_events(
         (13, time(18, 9), partial(pay_cash_in, client.phone, 10_000)),
         (8, time(21, 33), partial(nigar.send_transfer, client, 1_400, "Taxi")),
         (6, time(23, 2), partial(activity.pay_foreign_website, client, has_online_enabled=False)),
-        (6, time(23, 5), partial(activity.ask_about_decline, client)),
-        (6, time(23, 11), partial(activity.answer_about_decline, client)),
+        (6, time(23, 5), partial(activity.open_decline_ticket, client)),
+        (6, time(23, 11), partial(activity.reply_to_decline_ticket, client)),
         (6, time(23, 14), partial(activity.pay_foreign_website, client, has_online_enabled=True)),
-        (6, time(23, 15), partial(activity.thank_agent, client)),
+        (6, time(23, 15), partial(activity.send_closing_message, client)),
         (2, time(8, 30), partial(activity.read_notifications, client)),
     ]
     # The minutes before now.

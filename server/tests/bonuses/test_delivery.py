@@ -4,10 +4,10 @@ from tests.support.bonuses import (
     PAST_MONTH,
     build_past_payment,
     list_bonus_months,
-    list_notification_kinds,
 )
 from tests.support.builders import build_cardholder
 from tests.support.clients import run_in_parallel
+from tests.support.notifications import list_notification_kinds
 from zumrud.bonuses import tasks
 from zumrud.bonuses.accrual import get_bonus_month
 from zumrud.bonuses.tasks import deliver_bonus_data, pay_bonuses
@@ -45,7 +45,7 @@ def test_data_is_credited_to_the_users_own_line(cardholder, sandbox):
 def test_parallel_runs_notify_once(cardholder):
     run_in_parallel(deliver_bonus_data, deliver_bonus_data)
 
-    assert list_notification_kinds(cardholder) == ["bonus_data_delivered", "cashback_paid"]
+    assert list_notification_kinds(cardholder.user) == ["cashback_paid", "bonus_data_delivered"]
 
 
 def test_outage_leaves_the_data_pending(cardholder, sandbox):
@@ -82,7 +82,7 @@ def test_refusal_fails_the_delivery_and_tells_the_user(cardholder, sandbox):
     deliver_bonus_data()
 
     assert get_data_status(cardholder) == "failed"
-    assert list_notification_kinds(cardholder)[0] == "bonus_data_failed"
+    assert list_notification_kinds(cardholder.user)[-1] == "bonus_data_failed"
 
 
 def test_refusal_mails_staff(cardholder, sandbox, sent_mails):

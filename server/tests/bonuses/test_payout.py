@@ -6,11 +6,11 @@ from tests.support.bonuses import (
     PAST_MONTH,
     build_past_payment,
     list_bonus_months,
-    list_notification_kinds,
     reverse_payment,
 )
 from tests.support.builders import build_cardholder, build_completed_debit, freeze_card
 from tests.support.clients import run_in_parallel
+from tests.support.notifications import list_notification_kinds
 from zumrud.bonuses import payout
 from zumrud.bonuses.tasks import pay_bonuses
 from zumrud.database import db
@@ -50,7 +50,7 @@ def test_second_run_neither_pays_nor_notifies_again():
     pay_bonuses()
 
     assert cardholder.get_balance() == 1_000
-    assert list_notification_kinds(cardholder) == ["cashback_paid"]
+    assert list_notification_kinds(cardholder.user) == ["cashback_paid"]
 
 
 def test_parallel_runs_pay_once():
@@ -90,7 +90,7 @@ def test_month_that_earned_nothing_is_closed_silently():
     pay_bonuses()
 
     assert list_bonus_months(cardholder)[1]["status"] == "paid"
-    assert list_notification_kinds(cardholder) == []
+    assert list_notification_kinds(cardholder.user) == []
 
 
 def test_frozen_card_still_gets_its_cashback():

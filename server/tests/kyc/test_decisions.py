@@ -9,9 +9,9 @@ from tests.support.kyc import (
     build_pending_applicant,
     build_rejected_applicant,
     build_sms_session,
-    list_notification_kinds,
     list_stored_photos,
 )
+from tests.support.notifications import list_notification_kinds
 from zumrud.cards.errors import KycNotApprovedError
 from zumrud.debits.checks import check_debit_allowed
 

@@ -95,7 +95,7 @@ def test_one_invalid_row_imports_nothing(tmp_path):
         (HEADER, "The file has no data rows."),
         (CLEAN_TEXT.replace("district", "area"), "The header lacks the columns district."),
         (build_catalog_text({"lat": "40,3742"}), "Row 2: more cells than the header's 9 columns."),
-        (build_catalog_text({}, {}), "repeats the branch in row 2."),
+        (build_catalog_text({}, {}), "Repeats row 2."),
         (
             build_catalog_text({}, {"address": "Sülh küç. 1", "cashback_pct": "8"}),
             "Row 3, column cashback_pct ('8'): row 2 has '7'",

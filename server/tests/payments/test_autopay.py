@@ -14,7 +14,7 @@ from tests.support.payments import (
     pay_bill,
     save_payee,
     set_autopay,
-    travel_to,
+    travel_to_baku_time,
 )
 from zumrud.database import db
 from zumrud.localization import Language
@@ -23,7 +23,7 @@ from zumrud.payments.tasks import pay_due_payee, run_autopay
 
 @pytest.fixture(autouse=True)
 def first_of_month():
-    with travel_to("2027-03-01T12:00"):
+    with travel_to_baku_time("2027-03-01T12:00"):
         yield
 
 
@@ -42,7 +42,7 @@ def mobile_id(cardholder):
 
 
 def run_autopay_at(baku_time):
-    with travel_to(baku_time):
+    with travel_to_baku_time(baku_time):
         run_autopay()
     db.session.expire_all()
 
@@ -161,7 +161,7 @@ def test_bill_with_a_pending_manual_payment_is_not_paid_again(cardholder, bill_i
 
 
 def test_parallel_workers_top_up_once(cardholder, mobile_id, sandbox):
-    with travel_to("2027-03-05T09:00"):
+    with travel_to_baku_time("2027-03-05T09:00"):
         run_in_parallel(*[partial(Context().run, pay_due_payee, mobile_id) for _ in range(4)])
 
     assert len(sandbox.list_records("operator_credits")) == 1

@@ -16,7 +16,7 @@ from tests.support.payments import (
     import_sample_billers,
     save_payee,
     top_up_mobile,
-    travel_to,
+    travel_to_baku_time,
 )
 from zumrud.transactions.models import TransactionType
 
@@ -98,11 +98,11 @@ def test_daily_limit_refusal_names_the_remainder(funded_cardholder):
 
 def test_daily_limit_resets_at_midnight_in_baku():
     import_sample_billers()
-    with travel_to("2027-03-04T23:59"):
+    with travel_to_baku_time("2027-03-04T23:59"):
         cardholder = build_cardholder(balance_minor=100_000)
         build_completed_debit(cardholder, 50_000, type=TransactionType.MOBILE)
 
-    with travel_to("2027-03-05T00:00"):
+    with travel_to_baku_time("2027-03-05T00:00"):
         assert top_up_mobile(cardholder).json["status"] == "completed"
 
 

@@ -18,13 +18,18 @@ from zumrud.transactions.models import TransactionStatus, TransactionType
 from zumrud.users.models import KycStatus
 
 
-def test_authorization_debits_the_amount_without_bonuses(cardholder):
-    purchase = build_purchase(cardholder, 2_000)
-
-    response = purchase.authorize()
+def test_approved_authorization_debits_the_amount(cardholder):
+    response = build_purchase(cardholder, 2_000).authorize()
 
     assert response.json == {"is_approved": True, "decline_reason": None}
     assert cardholder.get_balance() == 8_000
+
+
+def test_authorization_grants_no_bonuses(cardholder):
+    purchase = build_purchase(cardholder, 2_000)
+
+    purchase.authorize()
+
     assert purchase.get_transaction().cashback_minor == 0
 
 

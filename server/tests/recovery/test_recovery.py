@@ -7,9 +7,9 @@ from tests.support.kyc import (
     build_applicant,
     build_approved_applicant,
     build_sms_session,
-    list_notification_kinds,
     list_stored_photos,
 )
+from tests.support.notifications import list_notification_kinds
 from zumrud.auth.approval import RECOVERY_ATTEMPT_COUNT
 from zumrud.clock import get_current_time
 from zumrud.database import db

@@ -46,7 +46,7 @@ def list_saved_cards(cardholder):
     return cardholder.client.get("/saved-cards").json
 
 
-def get_outcome(cardholder, transaction_id):
+def fetch_status_and_reason(cardholder, transaction_id):
     transaction = cardholder.client.get(f"/transactions/{transaction_id}").json
     return transaction["status"], transaction["failure_reason"]
 

@@ -28,7 +28,3 @@ def reverse_payment(transaction):
 
 def list_bonus_months(cardholder):
     return cardholder.client.get("/bonuses").json["months"]
-
-
-def list_notification_kinds(cardholder):
-    return [item["kind"] for item in cardholder.client.get("/notifications").json["items"]]

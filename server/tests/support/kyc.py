@@ -5,7 +5,6 @@ from io import BytesIO
 
 import pytest
 from PIL import Image
-from sqlalchemy import select
 
 from dev.applicants import create_sms_session
 from dev.sandbox.identity import identity_holds
@@ -14,8 +13,6 @@ from dev.settings import build_settings
 from tests.support.auth import create_client
 from tests.support.builders import generate_phone
 from tests.support.clients import ApiClient
-from zumrud.database import db
-from zumrud.notifications.models import Notification
 from zumrud.providers.storage import StorageClient
 from zumrud.sessions.service import create_session_token
 from zumrud.users.models import User
@@ -107,11 +104,6 @@ def list_stored_photos(user):
         storage.s3.get_object(Bucket=storage.bucket, Key=stored_object["Key"])["Body"].read()
         for stored_object in objects.get("Contents", [])
     ]
-
-
-def list_notification_kinds(user):
-    query = select(Notification.kind).filter_by(user_id=user.id).order_by(Notification.created_at)
-    return list(db.session.scalars(query))
 
 
 @pytest.fixture(scope="module", autouse=True)

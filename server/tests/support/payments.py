@@ -26,7 +26,7 @@ def deactivate_biller(biller_id):
     db.session.commit()
 
 
-def travel_to(baku_time):
+def travel_to_baku_time(baku_time):
     """Return a context manager that stops the clock at `baku_time`, such as 2027-02-05T09:00."""
     return time_machine.travel(datetime.fromisoformat(f"{baku_time}+04:00").timestamp(), tick=False)
 

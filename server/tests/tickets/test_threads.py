@@ -39,12 +39,18 @@ def test_new_ticket_is_open_with_its_first_message(client):
     assert [message["text"] for message in ticket["messages"]] == ["Salam!\nKartım işləmir."]
 
 
-def test_new_ticket_mails_support_a_link_without_the_text(client, sent_mails):
-    ticket = open_ticket(client, "My secret")
+def test_new_ticket_mails_support_a_link(client, sent_mails):
+    ticket = open_ticket(client)
 
     [mail] = sent_mails
     assert mail.recipients == ["support@zumrud.example"]
     assert mail.body.endswith(f"/console/tickets/{ticket['id']}")
+
+
+def test_ticket_mail_omits_the_text(client, sent_mails):
+    open_ticket(client, "My secret")
+
+    [mail] = sent_mails
     assert "secret" not in mail.subject + mail.body
 
 

@@ -8,7 +8,7 @@ from tests.support.bank_cards import (
     NO_CHALLENGE_CARD,
     build_card,
     build_topup,
-    get_outcome,
+    fetch_status_and_reason,
     post_topup,
     run_poll,
     save_topup_card,
@@ -69,7 +69,7 @@ def test_sandbox_bank_page_returns_to_the_host_of_the_phone(pending_id, apps):
 def test_declined_challenge_fails_the_topup(cardholder, pending_id, sandbox):
     sandbox.run("decide_challenge", transaction_id=pending_id, decision="decline")
 
-    assert get_outcome(cardholder, pending_id) == ("failed", "challenge_failed")
+    assert fetch_status_and_reason(cardholder, pending_id) == ("failed", "challenge_failed")
 
 
 @pytest.mark.parametrize("method", ["GET", "POST"])
@@ -96,7 +96,7 @@ def test_late_webhook_does_not_undo_a_success(
 
     anonymous_client.post_webhook(WEBHOOK_PATH, {"id": pending_id, "status": status})
 
-    assert get_outcome(cardholder, pending_id) == ("completed", None)
+    assert fetch_status_and_reason(cardholder, pending_id) == ("completed", None)
 
 
 def test_unsigned_webhook_is_refused(pending_id, anonymous_client):
@@ -137,7 +137,7 @@ def test_poll_finds_an_approval_without_a_webhook(cardholder, pending_id, sandbo
 def test_abandoned_challenge_expires(cardholder, pending_id, delay, outcome):
     run_poll(poll_topups, delay)
 
-    assert get_outcome(cardholder, pending_id) == outcome
+    assert fetch_status_and_reason(cardholder, pending_id) == outcome
 
 
 def test_challenge_does_not_expire_during_an_acquirer_outage(cardholder, pending_id, sandbox):
@@ -145,7 +145,7 @@ def test_challenge_does_not_expire_during_an_acquirer_outage(cardholder, pending
 
     run_poll(poll_topups, CHALLENGE_TIMEOUT)
 
-    assert get_outcome(cardholder, pending_id) == ("pending", None)
+    assert fetch_status_and_reason(cardholder, pending_id) == ("pending", None)
 
 
 @pytest.mark.parametrize(
@@ -161,7 +161,7 @@ def test_poll_resolves_a_charge_with_an_unknown_outcome(cardholder, sandbox, mod
 
     run_poll(poll_topups)
 
-    assert get_outcome(cardholder, transaction_id) == outcome
+    assert fetch_status_and_reason(cardholder, transaction_id) == outcome
 
 
 def test_challenge_is_recovered_after_a_timeout(cardholder, sandbox):
@@ -177,7 +177,7 @@ def test_cancelled_topup_cannot_be_approved(cardholder, pending_id, sandbox):
 
     sandbox.run("decide_challenge", transaction_id=pending_id)
 
-    assert get_outcome(cardholder, pending_id) == ("failed", "topup_cancelled")
+    assert fetch_status_and_reason(cardholder, pending_id) == ("failed", "topup_cancelled")
 
 
 def test_cancelling_after_approval_completes_the_topup(cardholder, pending_id, sandbox):

@@ -4,7 +4,7 @@ from tests.support.bank_cards import (
     CHALLENGE_CARD,
     DECLINED_CARD,
     SLOW_PAYOUT_CARD,
-    get_outcome,
+    fetch_status_and_reason,
     list_saved_cards,
     post_transfer,
     run_poll,
@@ -67,7 +67,10 @@ def test_payout_with_an_unknown_outcome_stays_pending(sender, sandbox, mode):
 
     run_poll(poll_card_transfers)
 
-    assert (get_outcome(sender, transaction_id), sender.get_balance()) == (("pending", None), 5_950)
+    assert (fetch_status_and_reason(sender, transaction_id), sender.get_balance()) == (
+        ("pending", None),
+        5_950,
+    )
 
 
 @pytest.mark.parametrize("mode", ["server_error", "timeout_after_success"])
@@ -78,7 +81,7 @@ def test_poll_completes_one_payout_under_the_same_id(sender, sandbox, mode):
 
     run_poll(poll_card_transfers)
 
-    assert get_outcome(sender, transaction_id) == ("completed", None)
+    assert fetch_status_and_reason(sender, transaction_id) == ("completed", None)
     assert [payout["id"] for payout in sandbox.list_records("payouts")] == [transaction_id]
 
 
@@ -168,7 +171,7 @@ def test_pending_payout_survives_the_deletion_of_its_saved_card(sender, sandbox)
 
     run_poll(poll_card_transfers)
 
-    assert get_outcome(sender, transaction_id) == ("completed", None)
+    assert fetch_status_and_reason(sender, transaction_id) == ("completed", None)
 
 
 def test_sixteenth_typed_card_in_a_minute_is_rate_limited(sender):

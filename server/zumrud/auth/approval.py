@@ -1,7 +1,6 @@
 """Checks the passcode or biometric credential that a request carries."""
 
 import hmac
-import math
 from dataclasses import dataclass, field
 from datetime import timedelta
 from typing import NoReturn
@@ -13,7 +12,7 @@ from zumrud.auth.errors import (
     WrongPasscodeError,
 )
 from zumrud.auth.passcodes import matches_passcode_hash
-from zumrud.clock import get_current_time
+from zumrud.clock import count_seconds_until, get_current_time
 from zumrud.crypto import calculate_digest
 from zumrud.database import db
 from zumrud.sessions.errors import UnauthenticatedError
@@ -67,9 +66,7 @@ def verify_passcode(session: UserSession, passcode: str) -> None:
 
 
 def get_lockout_seconds(user: User) -> int:
-    if user.locked_until is None:
-        return 0
-    return max(0, math.ceil((user.locked_until - get_current_time()).total_seconds()))
+    return count_seconds_until(user.locked_until) if user.locked_until else 0
 
 
 def requires_recovery(user: User) -> bool:

@@ -1,9 +1,8 @@
 """Sending and checking SMS codes. Nothing here depends on whether the number has an account."""
 
 import hmac
-import math
 import secrets
-from datetime import datetime, timedelta
+from datetime import timedelta
 
 from sqlalchemy import delete, func, select
 
@@ -16,7 +15,7 @@ from zumrud.auth.errors import (
 )
 from zumrud.auth.messages import SMS_CODE_TEXT
 from zumrud.auth.models import SmsCode
-from zumrud.clock import get_current_time
+from zumrud.clock import count_seconds_until, get_current_time
 from zumrud.crypto import calculate_digest
 from zumrud.database import db
 from zumrud.localization import Language
@@ -96,7 +95,3 @@ def check_send_allowed(recent_codes: list[SmsCode]) -> None:
     if len(recent_codes) >= MAX_SEND_COUNT:
         window_end = recent_codes[-1].created_at + SEND_LIMIT_WINDOW
         raise SmsCodeLimitError(retry_after_seconds=count_seconds_until(window_end))
-
-
-def count_seconds_until(deadline: datetime) -> int:
-    return math.ceil((deadline - get_current_time()).total_seconds())

@@ -9,12 +9,17 @@ from marshmallow import Schema, ValidationError, fields, pre_load, validate, val
 from zumrud.billers.models import Biller, BillerCategory, BillerMode, UtilityKind
 from zumrud.billers.service import (
     BILLER_ID_PATTERN,
-    compact_identifier,
     matches_identifier_pattern,
 )
-from zumrud.catalog_import import CatalogError, CatalogRow, normalize_identifier, read_catalog
+from zumrud.catalog_import import (
+    CatalogError,
+    convert_to_snake_case,
+    find_repeats,
+    read_catalog,
+)
 from zumrud.database import db
 from zumrud.fields import Text
+from zumrud.identifiers import normalize_identifier
 from zumrud.localization import Language
 
 CASE_INSENSITIVE_COLUMNS = ("category", "mode", "utility_kind", "active")
@@ -58,7 +63,7 @@ class BillerRowSchema(Schema):
     @pre_load
     def normalize_cells(self, row: dict[str, str], **kwargs: Any) -> dict[str, str]:
         columns = row.keys() & CASE_INSENSITIVE_COLUMNS
-        return row | {column: normalize_identifier(row[column]) for column in columns}
+        return row | {column: convert_to_snake_case(row[column]) for column in columns}
 
     @validates_schema
     def validate_identifier(self, row: dict[str, Any], **kwargs: Any) -> None:
@@ -69,7 +74,7 @@ class BillerRowSchema(Schema):
         if missing_columns := [column for column in IDENTIFIER_COLUMNS if column not in row]:
             message = f"Required for mode {row['mode']}."
             raise ValidationError({column: [message] for column in missing_columns})
-        if not matches_identifier_pattern(compact_identifier(row["example"]), row["pattern"]):
+        if not matches_identifier_pattern(normalize_identifier(row["example"]), row["pattern"]):
             raise ValidationError(f"Does not match pattern {row['pattern']}.", "example")
 
 
@@ -80,21 +85,12 @@ def has_identifier(row: dict[str, Any]) -> bool:
 def import_billers(path: Path) -> int:
     """Add or update every biller of the file, or none. Return their count."""
     rows = read_catalog(path, BillerRowSchema())
-    check_unique_ids(rows)
+    if problems := find_repeats(rows, "id"):
+        raise CatalogError(*problems)
     for sort_index, row in enumerate(rows):
         db.session.merge(build_biller(row.values, sort_index))
     db.session.commit()
     return len(rows)
-
-
-def check_unique_ids(rows: list[CatalogRow]) -> None:
-    first_number_by_id: dict[str, int] = {}
-    for row in rows:
-        first_number = first_number_by_id.setdefault(row.values["id"], row.number)
-        if first_number != row.number:
-            raise CatalogError(
-                f"Row {row.number}, column id ({row.values['id']!r}): repeats row {first_number}."
-            )
 
 
 def build_biller(row: dict[str, Any], sort_index: int) -> Biller:

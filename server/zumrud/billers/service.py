@@ -12,13 +12,12 @@ from zumrud.billers.errors import (
 from zumrud.billers.models import Biller, BillerMode
 from zumrud.database import db
 from zumrud.errors import NotFoundError
-from zumrud.phone_numbers import is_separator, normalize_phone_number
+from zumrud.identifiers import normalize_identifier
+from zumrud.phone_numbers import normalize_phone_number
 from zumrud.providers.billers import BillersClient
 from zumrud.providers.client import ProviderRefusedError, ProviderUnavailableError
 
 BILLER_ID_PATTERN = re.compile(r"[a-z0-9][a-z0-9_-]{0,39}\Z")
-# A Cyrillic keyboard gives these look-alikes, and an Azerbaijani one gives İ for i.
-LATIN_BY_LOOK_ALIKE = str.maketrans("АВСЕНКМОРТХУİ", "ABCEHKMOPTXYI")
 
 
 @dataclass(frozen=True)
@@ -46,12 +45,6 @@ def check_biller_active(biller: Biller) -> None:
         raise BillerInactiveError
 
 
-def compact_identifier(text: str) -> str:
-    """Turn "10-ab 123" into 10AB123."""
-    compact_text = "".join(character for character in text if not is_separator(character))
-    return compact_text.upper().translate(LATIN_BY_LOOK_ALIKE)
-
-
 def matches_identifier_pattern(identifier: str, pattern: str) -> bool:
     return re.fullmatch(pattern, identifier, re.ASCII) is not None
 
@@ -62,7 +55,7 @@ def normalize_subscriber_no(biller: Biller, text: str | None) -> str | None:
         return None
     if biller.is_operator and (phone := normalize_phone_number(text or "")):
         return phone
-    identifier = compact_identifier(text or "")
+    identifier = normalize_identifier(text or "")
     pattern = biller.identifier_pattern
     if identifier and pattern and matches_identifier_pattern(identifier, pattern):
         return identifier

@@ -7,6 +7,7 @@ from uuid import UUID
 
 from sqlalchemy import select, update
 
+from zumrud.batches import isolate_failure
 from zumrud.clock import get_current_time
 from zumrud.database import db
 from zumrud.kyc.models import CheckType, IdentityCheck, RejectionReason
@@ -102,19 +103,14 @@ def poll_check(handler: CheckHandler, check: IdentityCheck) -> None:
 
 def poll_pending_checks(handler: CheckHandler) -> None:
     query = (
-        select(IdentityCheck)
+        select(IdentityCheck.id)
         .filter_by(type=handler.type, status=CheckStatus.PENDING)
         .order_by(IdentityCheck.id)
         .limit(POLL_BATCH_SIZE)
     )
     last_id = UUID(int=0)
-    while checks := db.session.scalars(query.where(IdentityCheck.id > last_id)).all():
-        last_id = checks[-1].id
-        for check in checks:
-            try:
-                poll_check(handler, check)
-            except ProviderUnavailableError:
-                continue
-            except Exception:
-                db.session.rollback()
-                logger.exception("Polling check %s failed", check.id)
+    while check_ids := db.session.scalars(query.where(IdentityCheck.id > last_id)).all():
+        last_id = check_ids[-1]
+        for check_id in check_ids:
+            with isolate_failure(f"Poll of check {check_id}"):
+                poll_check(handler, db.session.get_one(IdentityCheck, check_id))

@@ -4,11 +4,10 @@ import re
 import unicodedata
 from datetime import date
 
+from zumrud.identifiers import normalize_identifier
 from zumrud.users.models import DocumentType
 
 ADULT_AGE_YEARS = 18
-LATIN_BY_CYRILLIC = str.maketrans("АВСЕНКМОРТХУ", "ABCEHKMOPTXY")
-SEPARATOR_PATTERN = re.compile(r"[\s\-\u200b-\u200f\u2010-\u2015\u202a-\u202e\u2066-\u2069№]")
 PERSONAL_CODE_PATTERN = re.compile(r"[0-9A-HJ-NP-Z]{7}")
 DOCUMENT_NUMBER_PATTERNS = {
     DocumentType.ID_CARD: re.compile(r"[A-Z]{2}[0-9]{7}|AZE[0-9]{7,8}"),
@@ -18,17 +17,13 @@ APOSTROPHE_PATTERN = re.compile("[‘’ʼ`]")
 NAME_PATTERN = re.compile(r"[^\W\d_]+(?:[ '-][^\W\d_]+)*")
 
 
-def normalize_identifier(text: str) -> str:
-    return SEPARATOR_PATTERN.sub("", text).upper().translate(LATIN_BY_CYRILLIC)
-
-
 def normalize_personal_code(text: str) -> str | None:
     personal_code = normalize_identifier(text).replace("O", "0")
     return personal_code if PERSONAL_CODE_PATTERN.fullmatch(personal_code) else None
 
 
 def normalize_document_number(doc_type: DocumentType, text: str) -> str | None:
-    doc_number = normalize_identifier(text)
+    doc_number = normalize_identifier(text.replace("№", ""))
     return doc_number if DOCUMENT_NUMBER_PATTERNS[doc_type].fullmatch(doc_number) else None
 
 

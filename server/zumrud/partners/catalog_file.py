@@ -13,7 +13,8 @@ from zumrud.catalog_import import (
     CatalogError,
     CatalogRow,
     SpreadsheetDecimal,
-    normalize_identifier,
+    convert_to_snake_case,
+    find_repeats,
     read_catalog,
 )
 from zumrud.districts import LATITUDE_RANGE, LONGITUDE_RANGE, DistrictName
@@ -60,7 +61,7 @@ class OpeningHours(fields.Field[tuple[int, int]]):
 
 class EarningCategory(fields.Field[MerchantCategory]):
     def _deserialize(self, value: Any, attr: Any, data: Any, **kwargs: Any) -> MerchantCategory:
-        if (name := normalize_identifier(value)) not in EARNING_CATEGORIES:
+        if (name := convert_to_snake_case(value)) not in EARNING_CATEGORIES:
             raise ValidationError(f"Must be one of: {', '.join(EARNING_CATEGORIES)}.")
         return MerchantCategory(name)
 
@@ -95,7 +96,7 @@ class BranchRowSchema(Schema):
 
 def read_partner_listings(path: Path) -> list[PartnerListing]:
     rows = read_catalog(path, BranchRowSchema())
-    if problems := find_conflicts(rows) + find_repeated_branches(rows):
+    if problems := find_conflicts(rows) + find_repeats(rows, "address", "merchant_id", "district"):
         raise CatalogError(*problems)
 
     listing_by_merchant_id: dict[str, PartnerListing] = {}
@@ -116,20 +117,6 @@ def find_conflicts(rows: list[CatalogRow]) -> list[str]:
             for column in PARTNER_COLUMNS
             if row.values[column] != first_row.values[column]
         ]
-    return problems
-
-
-def find_repeated_branches(rows: list[CatalogRow]) -> list[str]:
-    first_number_by_branch: dict[tuple[str, str, str], int] = {}
-    problems = []
-    for row in rows:
-        branch_key = (row.values["merchant_id"], row.values["district"], row.values["address"])
-        first_number = first_number_by_branch.setdefault(branch_key, row.number)
-        if first_number != row.number:
-            problems.append(
-                f"Row {row.number}, column address ({row.values['address']!r}): "
-                f"repeats the branch in row {first_number}."
-            )
     return problems
 
 

@@ -7,7 +7,6 @@ from zumrud.payments.schemas import (
     BillerPaymentRequestSchema,
     BillerQuoteRequestSchema,
     BillerQuoteSchema,
-    BillerWebhookSchema,
     MobileNumberListSchema,
     MobileNumberQuerySchema,
     MobileNumberSchema,
@@ -15,7 +14,7 @@ from zumrud.payments.schemas import (
 from zumrud.payments.service import PaymentQuote, PaymentRequest
 from zumrud.payments.settlement import settle_payment
 from zumrud.providers.outcome import PaymentOutcome
-from zumrud.providers.webhooks import require_webhook_signature
+from zumrud.providers.webhooks import OutcomeEventSchema, require_webhook_signature
 from zumrud.sessions.blueprint import (
     Access,
     ApiBlueprint,
@@ -67,7 +66,7 @@ def get_mobile_number(query: dict[str, str]) -> MobileNumber:
 
 @blueprint.post("/webhooks/billers", access=Access.PUBLIC)
 @require_webhook_signature(lambda settings: settings.billers.webhook_secret)
-@blueprint.arguments(BillerWebhookSchema)
+@blueprint.arguments(OutcomeEventSchema)
 @blueprint.response(204)
-def receive_biller_webhook(body: dict[str, Any]) -> None:
-    settle_payment(body["id"], PaymentOutcome(body["status"], body["reason"]))
+def receive_biller_webhook(event: dict[str, Any]) -> None:
+    settle_payment(event["id"], PaymentOutcome.from_json(event))

@@ -1,10 +1,9 @@
-"""Each job queues one task per row, so a slow or failing row does not delay the others."""
-
 from uuid import UUID
 
 from celery import shared_task
 from sqlalchemy import select
 
+from zumrud.batches import queue_per_row
 from zumrud.clock import get_current_time
 from zumrud.database import db
 from zumrud.debits.settlement import list_pollable_transactions
@@ -13,15 +12,13 @@ from zumrud.payments.autopay import run_payee_autopay
 from zumrud.payments.settlement import PAYMENT_TYPES, poll_payment
 
 BATCH_SIZE = 500
-# Each job's next run queues the row again, so a backlog of older messages can be dropped.
-POLL_EXPIRY_SECONDS = 60
 AUTOPAY_EXPIRY_SECONDS = 600
 
 
 @shared_task
 def poll_payments() -> None:
-    for transaction in list_pollable_transactions(*PAYMENT_TYPES):
-        poll_pending_payment.apply_async((str(transaction.id),), expires=POLL_EXPIRY_SECONDS)
+    transactions = list_pollable_transactions(*PAYMENT_TYPES)
+    queue_per_row(poll_pending_payment, (transaction.id for transaction in transactions))
 
 
 @shared_task
@@ -32,8 +29,8 @@ def poll_pending_payment(payment_id: str) -> None:
 @shared_task
 def run_autopay() -> None:
     query = select(Payee.id).where(Payee.autopay_next_run_at <= get_current_time())
-    for payee_id in db.session.scalars(query.execution_options(yield_per=BATCH_SIZE)):
-        pay_due_payee.apply_async((str(payee_id),), expires=AUTOPAY_EXPIRY_SECONDS)
+    payee_ids = db.session.scalars(query.execution_options(yield_per=BATCH_SIZE))
+    queue_per_row(pay_due_payee, payee_ids, AUTOPAY_EXPIRY_SECONDS)
 
 
 @shared_task

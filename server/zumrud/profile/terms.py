@@ -7,7 +7,7 @@ from zumrud.billers import limits as mobile_limits
 from zumrud.bonuses import rates
 from zumrud.localization import Language, Money
 from zumrud.profile import messages
-from zumrud.topups import service as topups
+from zumrud.topups import limits as topup_limits
 from zumrud.transactions.models import MerchantCategory
 from zumrud.transfers import rules as transfer_rules
 
@@ -18,8 +18,8 @@ def format_rate(rate_bp: int) -> str:
 
 TERMS_PARAMETERS = {
     "version": TERMS_VERSION,
-    "min_topup": Money(topups.MIN_TOPUP_MINOR),
-    "max_topup": Money(topups.MAX_TOPUP_MINOR),
+    "min_topup": Money(topup_limits.MIN_TOPUP_MINOR),
+    "max_topup": Money(topup_limits.MAX_TOPUP_MINOR),
     "card_fee_rate": format_rate(transfer_rules.CARD_FEE_RATE_BP),
     "min_card_fee": Money(transfer_rules.MIN_CARD_FEE_MINOR),
     "daily_transfer_limit": Money(transfer_rules.DAILY_LIMIT_MINOR),

@@ -1,15 +1,13 @@
 from typing import Any
 
-from marshmallow import EXCLUDE, Schema, fields, post_load, validate
+from marshmallow import Schema, fields, post_load, validate
 
 from zumrud.fields import AmountMinor, Text
+from zumrud.providers.webhooks import WebhookSchema
 from zumrud.purchases.events import Channel, Merchant, PurchaseEvent, RefundEvent
 
 
-class MerchantSchema(Schema):
-    class Meta:
-        unknown = EXCLUDE
-
+class MerchantSchema(WebhookSchema):
     id = Text(required=True, max_length=100)
     name = Text(required=True, max_length=200)
     mcc = Text(required=True, max_length=4, validate=validate.Regexp(r"^[0-9]{4}$"))
@@ -20,10 +18,7 @@ class MerchantSchema(Schema):
         return Merchant(**data)
 
 
-class PurchaseEventSchema(Schema):
-    class Meta:
-        unknown = EXCLUDE
-
+class PurchaseEventSchema(WebhookSchema):
     purchase_id = Text(required=True, max_length=100)
     card_token = Text(required=True, max_length=200)
     amount_minor = AmountMinor(required=True)

@@ -8,7 +8,7 @@ from sqlalchemy import select
 from zumrud.card_numbers import mask_card_number
 from zumrud.database import db
 from zumrud.events import Topic, publish_change
-from zumrud.providers.acquirer import AcquirerClient, CardDetails, CardToken
+from zumrud.providers.acquirer import AcquirerClient, CardToken, TypedCard
 from zumrud.saved_cards.errors import SavedCardNotFoundError
 from zumrud.saved_cards.models import CardPurpose, SavedCard, TransactionCard
 from zumrud.transactions.models import Transaction, TransactionStatus
@@ -18,7 +18,7 @@ from zumrud.transactions.models import Transaction, TransactionStatus
 class CardChoice:
     """A typed card, or else a saved one."""
 
-    details: CardDetails | None = None
+    details: TypedCard | None = None
     saved_card_id: UUID | None = None
     save_card: bool = False
     label: str | None = None

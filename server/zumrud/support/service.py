@@ -59,7 +59,7 @@ def create_ticket(
         user_id=session.user_id,
         session_id=session.id,
         idempotency_key=idempotency_key,
-        transaction=get_transaction(session, transaction_id) if transaction_id else None,
+        transaction=get_attachable_transaction(session, transaction_id) if transaction_id else None,
         unread_count=0,
     )
     append_user_message(session, ticket, idempotency_key, text)
@@ -102,7 +102,7 @@ def mark_ticket_read(session: UserSession, ticket_id: UUID, newest_id: UUID) -> 
     db.session.commit()
 
 
-def get_transaction(session: UserSession, transaction_id: UUID) -> Transaction:
+def get_attachable_transaction(session: UserSession, transaction_id: UUID) -> Transaction:
     query = select(Transaction).filter_by(user_id=session.user_id, id=transaction_id)
     if session.state == SessionState.UNLOCKED and (transaction := db.session.scalar(query)):
         return transaction

@@ -18,18 +18,15 @@ from zumrud.terminals.errors import (
 )
 from zumrud.terminals.messages import CASH_RECEIVED
 from zumrud.terminals.models import Terminal
+from zumrud.topups.limits import AMOUNT_LIMITS, MAX_TOPUP_MINOR, MIN_TOPUP_MINOR
 from zumrud.transactions.models import Transaction, TransactionStatus, TransactionType
 from zumrud.transactions.service import change_status
 from zumrud.users.models import KycStatus, User
 
-MIN_CASH_IN_MINOR = 100
-MAX_CASH_IN_MINOR = 500_000
-AMOUNT_LIMITS = {"min_amount_minor": MIN_CASH_IN_MINOR, "max_amount_minor": MAX_CASH_IN_MINOR}
-
 
 def validate_cash_in(phone: str, amount_minor: int) -> User:
     """Return the user who would receive the cash, or raise the reason to refuse it."""
-    if not MIN_CASH_IN_MINOR <= amount_minor <= MAX_CASH_IN_MINOR:
+    if not MIN_TOPUP_MINOR <= amount_minor <= MAX_TOPUP_MINOR:
         raise CashInAmountOutOfRangeError(**AMOUNT_LIMITS)
     normalized_phone = normalize_phone_number(phone)
     query = select(User).filter_by(phone=normalized_phone, kyc_status=KycStatus.APPROVED)

@@ -5,7 +5,12 @@ from pathlib import Path
 from marshmallow import Schema, validate
 from sqlalchemy import delete, insert, select
 
-from zumrud.catalog_import import CatalogError, CatalogRow, SpreadsheetDecimal, read_catalog
+from zumrud.catalog_import import (
+    CatalogError,
+    SpreadsheetDecimal,
+    find_repeats,
+    read_catalog,
+)
 from zumrud.database import db
 from zumrud.districts import LATITUDE_RANGE, LONGITUDE_RANGE, DistrictName
 from zumrud.fields import Text
@@ -28,22 +33,9 @@ def list_terminals() -> list[Terminal]:
 def import_terminals(path: Path) -> int:
     """Replace the whole catalog with the rows of `path`, and return their count."""
     rows = read_catalog(path, TerminalRowSchema())
-    check_unique_ids(rows)
+    if problems := find_repeats(rows, "id"):
+        raise CatalogError(*problems)
     db.session.execute(delete(Terminal))
     db.session.execute(insert(Terminal), [row.values for row in rows])
     db.session.commit()
     return len(rows)
-
-
-def check_unique_ids(rows: list[CatalogRow]) -> None:
-    first_number_by_id: dict[str, int] = {}
-    problems = []
-    for row in rows:
-        terminal_id = row.values["id"]
-        first_number = first_number_by_id.setdefault(terminal_id, row.number)
-        if first_number != row.number:
-            problems.append(
-                f"Row {row.number}, column id ({terminal_id!r}): Repeats row {first_number}."
-            )
-    if problems:
-        raise CatalogError(*problems)

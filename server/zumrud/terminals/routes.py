@@ -9,6 +9,7 @@ from zumrud.terminals.schemas import (
     CashInValidationSchema,
     TerminalCatalogSchema,
 )
+from zumrud.topups.limits import AMOUNT_LIMITS
 from zumrud.users.models import User
 
 blueprint = ApiBlueprint("terminals", __name__)
@@ -22,7 +23,7 @@ require_network_signature = require_webhook_signature(
 @blueprint.response(200, TerminalCatalogSchema)
 def list_terminals() -> dict[str, Any]:
     """List every terminal. The app sorts them, because the user's position stays on the phone."""
-    return {"items": catalog.list_terminals(), **cash_in.AMOUNT_LIMITS}
+    return {"items": catalog.list_terminals(), **AMOUNT_LIMITS}
 
 
 @blueprint.post("/webhooks/terminals/validations", access=Access.PUBLIC)

@@ -1,7 +1,8 @@
-from marshmallow import EXCLUDE, Schema, fields
+from marshmallow import Schema, fields
 
 from zumrud.fields import AmountMinor, Text
-from zumrud.terminals.cash_in import MAX_CASH_IN_MINOR, MIN_CASH_IN_MINOR
+from zumrud.providers.webhooks import WebhookSchema
+from zumrud.topups.limits import MAX_TOPUP_MINOR, MIN_TOPUP_MINOR
 
 
 class TerminalSchema(Schema):
@@ -19,10 +20,7 @@ class TerminalCatalogSchema(Schema):
     max_amount_minor = fields.Integer(required=True)
 
 
-class CashInValidationSchema(Schema):
-    class Meta:
-        unknown = EXCLUDE
-
+class CashInValidationSchema(WebhookSchema):
     # As the payer typed it. A malformed number is a refusal, not a validation error.
     phone = Text(required=True, max_length=40)
     amount_minor = AmountMinor(required=True)
@@ -33,11 +31,8 @@ class CashInRecipientSchema(Schema):
     masked_name = fields.String(required=True)
 
 
-class CashInEventSchema(Schema):
-    class Meta:
-        unknown = EXCLUDE
-
+class CashInEventSchema(WebhookSchema):
     receipt_id = Text(required=True, max_length=100)
     terminal_id = Text(required=True, max_length=40)
     recipient_id = fields.UUID(required=True)
-    amount_minor = AmountMinor(required=True, minimum=MIN_CASH_IN_MINOR, maximum=MAX_CASH_IN_MINOR)
+    amount_minor = AmountMinor(required=True, minimum=MIN_TOPUP_MINOR, maximum=MAX_TOPUP_MINOR)

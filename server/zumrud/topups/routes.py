@@ -6,8 +6,7 @@ from flask import Response
 from zumrud.extensions import limiter
 from zumrud.providers.acquirer import Charge
 from zumrud.providers.outcome import PaymentOutcome
-from zumrud.providers.webhooks import require_webhook_signature
-from zumrud.saved_cards.schemas import AcquirerEventSchema
+from zumrud.providers.webhooks import OutcomeEventSchema, require_webhook_signature
 from zumrud.sessions.blueprint import Access, ApiBlueprint, get_current_user, get_rate_limit_key
 from zumrud.topups import service
 from zumrud.topups.schemas import TopupOptionsSchema, TopupRequestSchema, TopupSchema
@@ -66,7 +65,7 @@ def return_from_challenge_by_post() -> Response:
 
 @blueprint.post("/webhooks/acquirer/charges", access=Access.PUBLIC)
 @require_webhook_signature(lambda settings: settings.acquirer.webhook_secret)
-@blueprint.arguments(AcquirerEventSchema)
+@blueprint.arguments(OutcomeEventSchema)
 @blueprint.response(204)
 def receive_charge_event(event: dict[str, Any]) -> None:
     settle_topup(event["id"], Charge(PaymentOutcome.from_json(event)))

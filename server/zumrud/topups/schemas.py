@@ -5,10 +5,11 @@ from marshmallow import Schema, ValidationError, fields, post_load, validate, va
 
 from zumrud.clock import get_current_time, get_month
 from zumrud.fields import AmountMinor, CardNumber
-from zumrud.providers.acquirer import CardDetails
+from zumrud.providers.acquirer import TypedCard
 from zumrud.saved_cards.schemas import CardChoiceSchema
 from zumrud.saved_cards.transaction_cards import CardChoice
-from zumrud.topups.service import MAX_TOPUP_MINOR, MIN_TOPUP_MINOR, TopupRequest
+from zumrud.topups.limits import MAX_TOPUP_MINOR, MIN_TOPUP_MINOR
+from zumrud.topups.service import TopupRequest
 from zumrud.transactions.schemas import PaymentRequestSchema, TransactionSchema
 
 EXPIRY_PATTERN = re.compile(r"(?P<month>0?[1-9]|1[0-2])[/.-]?(?:20)?(?P<year>[0-9]{2})")
@@ -45,8 +46,8 @@ class TopupCardSchema(Schema):
     )
 
     @post_load
-    def build_details(self, data: dict[str, str], **kwargs: Any) -> CardDetails:
-        return CardDetails(**data)
+    def build_details(self, data: dict[str, str], **kwargs: Any) -> TypedCard:
+        return TypedCard(**data)
 
 
 class TopupRequestSchema(PaymentRequestSchema, CardChoiceSchema):

@@ -17,6 +17,7 @@ from zumrud.saved_cards.models import CardPurpose
 from zumrud.saved_cards.transaction_cards import CardChoice, attach_card, matches_card, resolve_card
 from zumrud.settings import get_settings
 from zumrud.topups.errors import OwnIssuerCardError
+from zumrud.topups.limits import AMOUNT_LIMITS
 from zumrud.topups.models import TopupChallenge
 from zumrud.topups.settlement import apply_charge
 from zumrud.transactions.models import Transaction, TransactionStatus, TransactionType
@@ -28,8 +29,6 @@ from zumrud.transactions.service import (
 )
 from zumrud.users.models import KycStatus, User
 
-MIN_TOPUP_MINOR = 100
-MAX_TOPUP_MINOR = 500_000
 TOPUP_FEE_MINOR = 0
 # The bank sends the cardholder here after 3-D Secure.
 RETURN_PATH = "/topups/return"
@@ -161,8 +160,7 @@ def build_topup_options(user_id: UUID) -> dict[str, Any]:
         Transaction.status == TransactionStatus.COMPLETED, Transaction.saved_card_id.is_not(None)
     )
     return {
-        "min_amount_minor": MIN_TOPUP_MINOR,
-        "max_amount_minor": MAX_TOPUP_MINOR,
+        **AMOUNT_LIMITS,
         "fee_minor": TOPUP_FEE_MINOR,
         "last_saved_card_id": db.session.scalar(last_saved_card_id),
         "unfinished_topup": db.session.scalar(newest_topup.join(TopupChallenge)),

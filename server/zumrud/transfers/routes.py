@@ -6,8 +6,7 @@ from flask import request
 from zumrud.debits.quotes import Quote, QuoteSchema
 from zumrud.extensions import limiter
 from zumrud.providers.outcome import PaymentOutcome
-from zumrud.providers.webhooks import require_webhook_signature
-from zumrud.saved_cards.schemas import AcquirerEventSchema
+from zumrud.providers.webhooks import OutcomeEventSchema, require_webhook_signature
 from zumrud.sessions.blueprint import (
     Access,
     ApiBlueprint,
@@ -95,7 +94,7 @@ def get_recipient(recipient_id: UUID) -> User:
 
 @blueprint.post("/webhooks/acquirer/payouts", access=Access.PUBLIC)
 @require_webhook_signature(lambda settings: settings.acquirer.webhook_secret)
-@blueprint.arguments(AcquirerEventSchema)
+@blueprint.arguments(OutcomeEventSchema)
 @blueprint.response(204)
 def receive_payout_event(event: dict[str, Any]) -> None:
     settle_payout(event["id"], PaymentOutcome.from_json(event))

@@ -4,7 +4,7 @@ from marshmallow import Schema, ValidationError, fields, post_load, validate, va
 
 from zumrud.auth.schemas import ApprovedRequestSchema
 from zumrud.fields import AmountMinor, CardNumber, PhoneNumber, Text
-from zumrud.providers.acquirer import CardDetails
+from zumrud.providers.acquirer import TypedCard
 from zumrud.saved_cards.schemas import CardChoiceSchema, OptionalMaskedText
 from zumrud.saved_cards.transaction_cards import CardChoice
 from zumrud.transactions.schemas import PaymentRequestSchema
@@ -32,7 +32,7 @@ class TransferRequestSchema(PaymentRequestSchema, ApprovedRequestSchema, CardCho
     @post_load
     def build_request(self, data: dict[str, Any], **kwargs: Any) -> TransferRequest:
         destination = data.get("recipient_id") or CardChoice(
-            details=CardDetails(data["card_number"]) if "card_number" in data else None,
+            details=TypedCard(data["card_number"]) if "card_number" in data else None,
             saved_card_id=data.get("saved_card_id"),
             save_card=data["save_card"],
             label=data["card_label"],

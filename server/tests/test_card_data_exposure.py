@@ -22,6 +22,7 @@ from tests.support.bank_cards import (
 )
 from tests.support.builders import build_cardholder
 from zumrud.database import db
+from zumrud.topups.tasks import poll_topups
 from zumrud.transfers.tasks import poll_card_transfers
 
 # Random ids, tokens and times can hold a CVV's digits, so a CVV counts only as a whole word.
@@ -57,12 +58,13 @@ def card_data(sandbox, caplog, task_calls):
     caplog.set_level(logging.DEBUG)
     cardholder, friend = build_cardholder(balance_minor=100_000), build_cardholder()
     friend_card = sandbox.run("get_card_details", phone=friend.user.phone)
+    save_options = {"save_card": True, "card_label": NO_CHALLENGE_CARD}
     approved_body = {"approval": cardholder.approval}
 
     responses = [
-        post_topup(cardholder, card=build_card(NO_CHALLENGE_CARD), save_card=True),
+        post_topup(cardholder, card=build_card(NO_CHALLENGE_CARD), **save_options),
         post_topup(cardholder, card=build_card(CHALLENGE_CARD)),
-        post_transfer(cardholder, 2_000, card_number=SLOW_PAYOUT_CARD, save_card=True),
+        post_transfer(cardholder, 2_000, card_number=SLOW_PAYOUT_CARD, **save_options),
         post_transfer(cardholder, 2_000, card_number=CHALLENGE_CARD, note=CHALLENGE_CARD),
         post_transfer(cardholder, 2_000, card_number=friend_card["card_number"], save_card=True),
     ]
@@ -70,6 +72,9 @@ def card_data(sandbox, caplog, task_calls):
     assert [response.status_code for response in responses] == [201] * 5
 
     run_poll(poll_card_transfers.delay)
+    run_poll(poll_topups.delay)
+    sandbox.run("decide_challenge", transaction_id=responses[1].json["id"])
+    sandbox.run("settle_payout", transaction_id=responses[2].json["id"])
     sandbox.run("set_fault", target="acquirer", mode="server_error")
     sandbox.run("set_fault", target="processor", mode="timeout_after_success")
     post_topup(cardholder)
@@ -116,3 +121,10 @@ def test_rate_limit_keys_hold_no_card_data(card_data, environment):
 
     assert keys != []
     assert card_data.find_exposed_values(" ".join(keys)) == []
+
+
+@pytest.mark.parametrize("expiry", ["12/49", "01/20"], ids=["accepted", "refused"])
+def test_response_holds_no_card_data(expiry):
+    response = post_topup(build_cardholder(), card=build_card(CHALLENGE_CARD, expiry=expiry))
+
+    assert CardData([CHALLENGE_CARD], [CVV]).find_exposed_values(response.text) == []
