@@ -1,8 +1,12 @@
 const { execSync } = require('node:child_process');
 const { defineConfig } = require('@playwright/test');
 
+// The headless shell needs about a third of the CPU time of the full browser.
 const chromiumPath =
-  process.env.CHROMIUM_PATH ?? execSync('command -v chromium', { encoding: 'utf8' }).trim();
+  process.env.CHROMIUM_PATH ??
+  execSync('command -v chromium-headless-shell || command -v chromium', {
+    encoding: 'utf8',
+  }).trim();
 
 module.exports = defineConfig({
   testDir: 'e2e',
