@@ -64,8 +64,12 @@ def build_config(settings: Settings) -> dict[str, Any]:
         "SECRET_KEY": settings.secret_key.get_secret_value(),
         "MAX_CONTENT_LENGTH": MAX_REQUEST_BYTES,
         "SQLALCHEMY_DATABASE_URI": settings.database_url,
-        # A database error would otherwise put the statement's values in the log.
-        "SQLALCHEMY_ENGINE_OPTIONS": {"hide_parameters": True},
+        "SQLALCHEMY_ENGINE_OPTIONS": {
+            # A database error would otherwise put the statement's values in the log.
+            "hide_parameters": True,
+            # Replaces a pooled connection that PostgreSQL or a proxy has closed.
+            "pool_pre_ping": True,
+        },
         "JWT_SECRET_KEY": settings.jwt_secret_key.get_secret_value(),
         # The session row that the token names decides its validity.
         "JWT_ACCESS_TOKEN_EXPIRES": False,

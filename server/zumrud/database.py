@@ -48,6 +48,14 @@ class Model(DeclarativeBase):
 db = SQLAlchemy(metadata=Model.metadata, session_options={"expire_on_commit": False})
 
 
+def release_connection() -> None:
+    """End the session's read-only database transaction, which returns its connection to the pool.
+
+    It commits because a rollback would expire every loaded object.
+    """
+    db.session.commit()
+
+
 def run_after_commit(callback: Callable[..., object], *arguments: object) -> None:
     """Call `callback(*arguments)` once the open database transaction commits.
 

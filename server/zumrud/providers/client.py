@@ -7,6 +7,7 @@ from typing import Any, ClassVar
 import httpx
 from flask import current_app
 
+from zumrud.database import release_connection
 from zumrud.errors import ApiError
 from zumrud.settings import ProviderSettings, get_settings
 
@@ -37,7 +38,12 @@ class ProviderClient:
     settings_name: ClassVar[str]
 
     def send_request(self, method: str, path: str, body: object = None) -> Any:
-        """Return the JSON response, or None when a GET answers 404."""
+        """Return the JSON response, or None when a GET answers 404.
+
+        The caller must hold no row lock and no uncommitted change.
+        """
+        # Otherwise the requests that wait for one slow provider would exhaust the pool.
+        release_connection()
         settings: ProviderSettings = getattr(get_settings(), self.settings_name)
         http_client: httpx.Client = current_app.extensions["provider_http_client"]
         try:
