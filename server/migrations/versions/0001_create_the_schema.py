@@ -451,6 +451,7 @@ def upgrade() -> None:
             "refusal", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
         ),
         sa.Column("provider_reference", sa.Text(), nullable=True),
+        sa.Column("resent_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("staff_alerted_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("original_id", sa.Uuid(), nullable=True),
         sa.Column("counterparty_user_id", sa.Uuid(), nullable=True),

@@ -1,11 +1,12 @@
 from datetime import timedelta
+from types import SimpleNamespace
 
 import pytest
 import time_machine
 
 from tests.support.builders import build_cardholder, build_pending_debit
 from zumrud.clock import get_current_time
-from zumrud.debits.settlement import settle_debit
+from zumrud.debits.settlement import poll_debit, settle_debit
 from zumrud.debits.tasks import report_stale_payments
 from zumrud.providers.outcome import OutcomeStatus, PaymentOutcome
 from zumrud.transactions.models import TransactionStatus, TransactionType
@@ -70,3 +71,30 @@ def test_stale_payment_is_mailed_to_staff_once(debit, sent_mails):
 
     [mail] = sent_mails
     assert str(debit.id) in mail.body
+
+
+def build_resending_gateway(send_payment):
+    """Return the gateway of a provider that has not seen the payment."""
+    return SimpleNamespace(fetch_outcome=lambda transaction: None, send_payment=send_payment)
+
+
+def test_parallel_poll_cannot_refund_a_payment_that_is_being_sent_again(debit):
+    def succeed_after_another_poll(transaction):
+        poll_debit(transaction, build_resending_gateway(lambda transaction: FAILED))
+        return SUCCEEDED
+
+    poll_debit(debit, build_resending_gateway(succeed_after_another_poll))
+
+    assert debit.status == TransactionStatus.COMPLETED
+
+
+def test_payment_that_failed_during_the_status_query_is_not_sent_again(debit):
+    sent_payments = []
+    gateway = SimpleNamespace(
+        fetch_outcome=lambda transaction: settle_debit(transaction, FAILED),
+        send_payment=lambda transaction: sent_payments.append(transaction) or SUCCEEDED,
+    )
+
+    poll_debit(debit, gateway)
+
+    assert sent_payments == []

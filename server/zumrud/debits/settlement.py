@@ -50,11 +50,29 @@ def submit_debit(transaction: Transaction, gateway: DebitGateway) -> Transaction
 def poll_debit(transaction: Transaction, gateway: DebitGateway) -> None:
     """Ask about a pending debit, and send it again under the same id if it never arrived."""
     try:
-        outcome = gateway.fetch_outcome(transaction) or request_payment(transaction, gateway)
+        outcome = gateway.fetch_outcome(transaction)
+        if outcome is None and claim_resend(transaction):
+            outcome = request_payment(transaction, gateway)
     except (ProviderUnavailableError, ProviderRefusedError):
         # A refused status query says nothing about the payment.
         return
-    settle_debit(transaction, outcome)
+    if outcome:
+        settle_debit(transaction, outcome)
+
+
+def claim_resend(transaction: Transaction) -> bool:
+    """Let one poll at a time send a pending debit again.
+
+    If two sent it, the refusal of one would refund a payment that the other one made.
+    """
+    lock_transaction(transaction)
+    now = get_current_time()
+    is_in_flight = transaction.resent_at is not None and now < transaction.resent_at + POLL_DELAY
+    is_claimed = transaction.status == TransactionStatus.PENDING and not is_in_flight
+    if is_claimed:
+        transaction.resent_at = now
+    db.session.commit()
+    return is_claimed
 
 
 def settle_debit(transaction: Transaction, outcome: PaymentOutcome) -> None:

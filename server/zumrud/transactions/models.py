@@ -121,6 +121,8 @@ class Transaction(Model):
     refusal: Mapped[dict[str, Any] | None]
     # The provider's own id, when the provider started the transaction.
     provider_reference: Mapped[str | None]
+    # When a poll last sent a pending debit to its provider again.
+    resent_at: Mapped[datetime | None]
     staff_alerted_at: Mapped[datetime | None]
 
     # The purchase that a refund returns.
