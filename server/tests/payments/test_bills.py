@@ -9,6 +9,7 @@ from tests.support.payments import (
     pay_bill,
 )
 from zumrud.billers.service import get_biller
+from zumrud.database import db
 from zumrud.payments import service
 from zumrud.payments.lookups import look_up_due
 
@@ -147,3 +148,12 @@ def test_inactive_biller_is_refused(cardholder):
 
 def test_unknown_biller_is_not_found(cardholder):
     assert pay_bill(cardholder, biller_id="missing").status_code == 404
+
+
+def test_retry_returns_the_payment_after_the_billers_pattern_changes(cardholder):
+    body = cardholder.build_payment(100, **ELECTRICITY_BILL)
+    first = cardholder.client.post("/payments", body)
+    get_biller(body["biller_id"]).identifier_pattern = "[0-9]{4}"
+    db.session.commit()
+
+    assert cardholder.client.post("/payments", body).json["id"] == first.json["id"]

@@ -6,18 +6,23 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, exists, select
 
 from zumrud.auth.approval import Approval, verify_approval
+from zumrud.billers.errors import InvalidSubscriberNoError
 from zumrud.billers.service import get_biller, normalize_subscriber_no
 from zumrud.clock import get_current_time
 from zumrud.database import db
 from zumrud.debits.postings import start_debit
 from zumrud.debits.quotes import Quote, build_quote
+from zumrud.identifiers import normalize_identifier
 from zumrud.ledger.service import lock_account
 from zumrud.payments.checks import check_payment
 from zumrud.payments.drafts import build_draft
 from zumrud.payments.errors import AmountDueChangedError
 from zumrud.payments.lookups import DueLookup, look_up_due
-from zumrud.payments.settlement import submit_payment
+from zumrud.payments.settlement import PAYMENT_TYPES, submit_payment
 from zumrud.sessions.models import UserSession
+from zumrud.transactions.lookups import (
+    find_accepted_attempt,
+)
 from zumrud.transactions.models import Transaction, TransactionStatus, TransactionType
 from zumrud.transactions.service import commit_refusal, find_first_attempt
 from zumrud.users.models import User
@@ -44,13 +49,31 @@ def create_payment(
     session: UserSession, request: PaymentRequest, idempotency_key: UUID, approval: Approval
 ) -> Transaction:
     verify_approval(session, approval)
+    try:
+        return pay_biller(session.user_id, request, idempotency_key)
+    except InvalidSubscriberNoError:
+        # A catalog import can change the biller's pattern between two attempts.
+        first_attempt = find_accepted_attempt(
+            session.user_id, idempotency_key, PAYMENT_TYPES, request.amount_minor
+        )
+        if first_attempt and matches_subscriber(first_attempt, request):
+            return first_attempt
+        raise
+
+
+def matches_subscriber(transaction: Transaction, request: PaymentRequest) -> bool:
+    subscriber_no = normalize_identifier(request.subscriber_no or "")
+    return (transaction.biller_id, transaction.destination) == (request.biller_id, subscriber_no)
+
+
+def pay_biller(user_id: UUID, request: PaymentRequest, idempotency_key: UUID) -> Transaction:
     biller = get_biller(request.biller_id)
     subscriber_no = normalize_subscriber_no(biller, request.subscriber_no)
     lookup = look_up_due(biller, subscriber_no)
-    draft = build_draft(session.user_id, biller, subscriber_no, request.amount_minor)
+    draft = build_draft(user_id, biller, subscriber_no, request.amount_minor)
     draft.idempotency_key = idempotency_key
 
-    account = lock_account(session.user_id)
+    account = lock_account(user_id)
     if first_attempt := find_first_attempt(draft):
         return first_attempt
     with commit_refusal(draft):

@@ -5,12 +5,14 @@ from uuid import UUID
 from zumrud.billers.service import get_biller
 from zumrud.database import db
 from zumrud.debits.settlement import poll_debit, settle_debit, submit_debit
-from zumrud.errors import NotFoundError
 from zumrud.events import Topic, publish_change
 from zumrud.ledger.service import lock_account
 from zumrud.payees.service import find_payee
 from zumrud.providers.billers import BillersClient
 from zumrud.providers.outcome import PaymentOutcome
+from zumrud.transactions.lookups import (
+    get_provider_transaction,
+)
 from zumrud.transactions.models import Transaction, TransactionStatus, TransactionType
 
 PAYMENT_TYPES = (TransactionType.BILL, TransactionType.MOBILE)
@@ -35,13 +37,6 @@ def get_biller_id(transaction: Transaction) -> str:
     return transaction.biller_id
 
 
-def get_payment(payment_id: UUID) -> Transaction:
-    transaction = db.session.get(Transaction, payment_id)
-    if transaction is None or transaction.type not in PAYMENT_TYPES:
-        raise NotFoundError
-    return transaction
-
-
 def submit_payment(transaction: Transaction) -> Transaction:
     submit_debit(transaction, BillersGateway())
     update_payee(transaction)
@@ -49,14 +44,14 @@ def submit_payment(transaction: Transaction) -> Transaction:
 
 
 def poll_payment(payment_id: UUID) -> None:
-    transaction = get_payment(payment_id)
+    transaction = get_provider_transaction(payment_id, *PAYMENT_TYPES)
     if transaction.status == TransactionStatus.PENDING:
         poll_debit(transaction, BillersGateway())
         update_payee(transaction)
 
 
 def settle_payment(payment_id: UUID, outcome: PaymentOutcome) -> None:
-    transaction = get_payment(payment_id)
+    transaction = get_provider_transaction(payment_id, *PAYMENT_TYPES)
     previous_status = transaction.status
     settle_debit(transaction, outcome)
     if transaction.status != previous_status:

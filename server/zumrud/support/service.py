@@ -15,6 +15,9 @@ from zumrud.staff_mail import queue_staff_mail
 from zumrud.support.errors import TicketFullError
 from zumrud.support.models import Sender, SupportMessage, SupportTicket, TicketStatus
 from zumrud.support.threads import append_message, has_message, publish_ticket_change
+from zumrud.transactions.lookups import (
+    get_user_transaction,
+)
 from zumrud.transactions.models import Transaction
 
 MAX_LISTED_TICKET_COUNT = 100
@@ -103,10 +106,9 @@ def mark_ticket_read(session: UserSession, ticket_id: UUID, newest_id: UUID) -> 
 
 
 def get_attachable_transaction(session: UserSession, transaction_id: UUID) -> Transaction:
-    query = select(Transaction).filter_by(user_id=session.user_id, id=transaction_id)
-    if session.state == SessionState.UNLOCKED and (transaction := db.session.scalar(query)):
-        return transaction
-    raise NotFoundError
+    if session.state != SessionState.UNLOCKED:
+        raise NotFoundError
+    return get_user_transaction(session.user_id, transaction_id)
 
 
 def append_user_message(

@@ -20,10 +20,13 @@ from zumrud.topups.errors import OwnIssuerCardError
 from zumrud.topups.limits import AMOUNT_LIMITS
 from zumrud.topups.models import TopupChallenge
 from zumrud.topups.settlement import apply_charge
+from zumrud.transactions.lookups import (
+    find_accepted_attempt,
+    get_user_transaction,
+)
 from zumrud.transactions.models import Transaction, TransactionStatus, TransactionType
 from zumrud.transactions.service import (
     commit_refusal,
-    find_by_idempotency_key,
     find_first_attempt,
     save_transaction,
 )
@@ -51,20 +54,12 @@ def create_topup(user: User, request: TopupRequest) -> Transaction:
     try:
         return charge_card(user, request)
     except ApiError:
-        # The card is resolved before the key is looked up. By the time of a retry it can be
-        # deleted or refused, and an error would make the app charge it under a new key.
-        first_attempt = find_by_idempotency_key(user.id, request.idempotency_key)
-        if first_attempt and not first_attempt.refusal and matches_request(first_attempt, request):
+        first_attempt = find_accepted_attempt(
+            user.id, request.idempotency_key, [TransactionType.TOPUP_CARD], request.amount_minor
+        )
+        if first_attempt and matches_card(first_attempt, request.card):
             return first_attempt
         raise
-
-
-def matches_request(transaction: Transaction, request: TopupRequest) -> bool:
-    return (
-        transaction.type == TransactionType.TOPUP_CARD
-        and transaction.amount_minor == request.amount_minor
-        and matches_card(transaction, request.card)
-    )
 
 
 def charge_card(user: User, request: TopupRequest) -> Transaction:
@@ -141,12 +136,10 @@ def cancel_topup(user_id: UUID, transaction_id: UUID) -> Transaction:
 
 
 def get_topup_transaction(user_id: UUID, transaction_id: UUID) -> Transaction:
-    query = select(Transaction).filter_by(
-        user_id=user_id, id=transaction_id, type=TransactionType.TOPUP_CARD
-    )
-    if transaction := db.session.scalar(query):
-        return transaction
-    raise NotFoundError
+    transaction = get_user_transaction(user_id, transaction_id)
+    if transaction.type != TransactionType.TOPUP_CARD:
+        raise NotFoundError
+    return transaction
 
 
 def build_topup_options(user_id: UUID) -> dict[str, Any]:

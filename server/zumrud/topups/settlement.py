@@ -3,12 +3,11 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete
 
 from zumrud.clock import get_current_time
 from zumrud.database import db
 from zumrud.debits.settlement import DEFAULT_FAILURE_REASON
-from zumrud.errors import NotFoundError
 from zumrud.ledger.models import SystemAccount
 from zumrud.localization import Money
 from zumrud.notifications.service import notify_user
@@ -19,6 +18,9 @@ from zumrud.saved_cards.models import CardPurpose
 from zumrud.saved_cards.transaction_cards import save_requested_card
 from zumrud.topups import messages
 from zumrud.topups.models import TopupChallenge
+from zumrud.transactions.lookups import (
+    get_provider_transaction,
+)
 from zumrud.transactions.models import Transaction, TransactionStatus, TransactionType
 from zumrud.transactions.service import change_status, complete_credit, lock_transaction
 
@@ -52,10 +54,7 @@ def apply_charge(transaction: Transaction, charge: Charge) -> bool:
 
 def settle_topup(transaction_id: UUID, charge: Charge) -> None:
     """Apply a charge from a poll or a webhook, and notify the user. Safe to repeat."""
-    query = select(Transaction).filter_by(id=transaction_id, type=TransactionType.TOPUP_CARD)
-    transaction = db.session.scalar(query)
-    if transaction is None:
-        raise NotFoundError
+    transaction = get_provider_transaction(transaction_id, TransactionType.TOPUP_CARD)
     if apply_charge(transaction, charge):
         notify_user(
             transaction.user_id,

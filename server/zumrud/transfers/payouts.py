@@ -2,15 +2,15 @@
 
 from uuid import UUID
 
-from sqlalchemy import select
-
 from zumrud.database import db
 from zumrud.debits.settlement import poll_debit, settle_debit, submit_debit
-from zumrud.errors import NotFoundError
 from zumrud.providers.acquirer import AcquirerClient
 from zumrud.providers.outcome import PaymentOutcome
 from zumrud.saved_cards.models import CardPurpose
 from zumrud.saved_cards.transaction_cards import get_card_token, save_requested_card
+from zumrud.transactions.lookups import (
+    get_provider_transaction,
+)
 from zumrud.transactions.models import Transaction, TransactionType
 from zumrud.transactions.service import lock_transaction
 
@@ -35,10 +35,7 @@ def poll_payout(transaction: Transaction) -> None:
 
 
 def settle_payout(transaction_id: UUID, outcome: PaymentOutcome) -> None:
-    query = select(Transaction).filter_by(id=transaction_id, type=TransactionType.CARD_TRANSFER)
-    transaction = db.session.scalar(query)
-    if transaction is None:
-        raise NotFoundError
+    transaction = get_provider_transaction(transaction_id, TransactionType.CARD_TRANSFER)
     settle_debit(transaction, outcome)
     save_destination_card(transaction)
 

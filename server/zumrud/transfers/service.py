@@ -14,11 +14,13 @@ from zumrud.notifications.service import notify_user
 from zumrud.saved_cards.models import CardPurpose
 from zumrud.saved_cards.transaction_cards import CardChoice, attach_card, matches_card, resolve_card
 from zumrud.sessions.models import UserSession
+from zumrud.transactions.lookups import (
+    find_accepted_attempt,
+)
 from zumrud.transactions.models import Transaction, TransactionStatus, TransactionType
 from zumrud.transactions.service import (
     change_status,
     commit_refusal,
-    find_by_idempotency_key,
     find_first_attempt,
 )
 from zumrud.transfers import messages, rules
@@ -43,21 +45,15 @@ def create_transfer(session: UserSession, request: TransferRequest) -> Transacti
     try:
         return send_transfer(session.user, request)
     except ApiError:
-        # The destination is resolved before the key is looked up. By the time of a retry it can
-        # be gone, changed or refused, and an error would make the app pay under a new key.
-        first_attempt = find_by_idempotency_key(session.user_id, request.idempotency_key)
-        if first_attempt and not first_attempt.refusal and matches_request(first_attempt, request):
+        first_attempt = find_accepted_attempt(
+            session.user_id, request.idempotency_key, rules.TRANSFER_TYPES, request.amount_minor
+        )
+        if first_attempt and matches_destination(first_attempt, request.destination):
             return first_attempt
         raise
 
 
-def matches_request(transaction: Transaction, request: TransferRequest) -> bool:
-    destination = request.destination
-    if (
-        transaction.type not in rules.TRANSFER_TYPES
-        or transaction.amount_minor != request.amount_minor
-    ):
-        return False
+def matches_destination(transaction: Transaction, destination: UUID | CardChoice) -> bool:
     if isinstance(destination, UUID):
         return transaction.counterparty_user_id == destination
     return matches_card(transaction, destination)
