@@ -246,7 +246,6 @@ def upgrade() -> None:
             "target",
             sa.Enum(
                 "bonuses",
-                "card",
                 "payee",
                 "profile",
                 "ticket",

@@ -79,8 +79,8 @@ def test_failed_top_up_is_neither_a_payment_nor_a_duplicate(cardholder, sandbox)
 def test_same_amount_within_two_minutes_is_a_duplicate(
     cardholder, elapsed_seconds, amount_minor, is_duplicate
 ):
-    with time_machine.travel(get_current_time().replace(microsecond=0), tick=False) as traveller:
+    with time_machine.travel(get_current_time().replace(microsecond=0), tick=False) as clock:
         top_up_mobile(cardholder, 1_000)
-        traveller.shift(timedelta(seconds=elapsed_seconds))
+        clock.shift(timedelta(seconds=elapsed_seconds))
 
         assert request_quote(cardholder, amount_minor)["is_duplicate"] is is_duplicate

@@ -14,6 +14,7 @@ from zumrud.history.schemas import (
 from zumrud.history.statements import Statement, build_statement
 from zumrud.history.summary import MonthSummary, build_month_summary
 from zumrud.sessions.blueprint import ApiBlueprint, get_current_user, get_rate_limit_key
+from zumrud.transactions.lookups import get_user_transaction
 from zumrud.transactions.models import Transaction
 from zumrud.transactions.schemas import TransactionSchema
 
@@ -46,7 +47,7 @@ def get_statement(query: dict[str, Any]) -> Statement:
 @blueprint.get("/transactions/<uuid:transaction_id>")
 @blueprint.response(200, TransactionSchema)
 def get_transaction(transaction_id: UUID) -> Transaction:
-    return service.get_transaction(get_current_user().id, transaction_id)
+    return get_user_transaction(get_current_user().id, transaction_id)
 
 
 @blueprint.get("/transactions/by-key/<uuid:idempotency_key>")

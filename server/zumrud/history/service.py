@@ -7,6 +7,7 @@ from zumrud.database import db
 from zumrud.errors import NotFoundError
 from zumrud.history.filters import TYPES_BY_GROUP, TransactionFilter, TypeGroup, build_conditions
 from zumrud.ledger.service import lock_account
+from zumrud.transactions.lookups import get_user_transaction
 from zumrud.transactions.models import Transaction
 from zumrud.transactions.service import find_by_idempotency_key
 
@@ -31,7 +32,7 @@ def list_transactions(
         .limit(limit + 1)
     )
     if cursor:
-        previous = get_transaction(user_id, cursor)
+        previous = get_user_transaction(user_id, cursor)
         query = query.where(sort_key < (previous.created_at, previous.id))
     if filters.type_group:
         query = restrict_to_group(query, filters.type_group).limit(limit + 1)
@@ -50,13 +51,6 @@ def restrict_to_group(query: Select[Transaction], group: TypeGroup) -> Select[Tr
         .where(Transaction.id.in_(union_all(*id_queries)))
         .order_by(*NEWEST_FIRST)
     )
-
-
-def get_transaction(user_id: UUID, transaction_id: UUID) -> Transaction:
-    query = select(Transaction).filter_by(user_id=user_id, id=transaction_id)
-    if transaction := db.session.scalar(query):
-        return transaction
-    raise NotFoundError
 
 
 def get_transaction_by_key(user_id: UUID, idempotency_key: UUID) -> Transaction:

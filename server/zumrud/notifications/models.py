@@ -14,7 +14,6 @@ class Target(StrEnum):
     """What the app opens. `target_id` identifies a transaction, a payee or a ticket."""
 
     BONUSES = "bonuses"
-    CARD = "card"
     PAYEE = "payee"
     PROFILE = "profile"
     TICKET = "ticket"

@@ -24,7 +24,7 @@ from zumrud.transactions.models import MerchantCategory
 
 MAX_CASHBACK_PCT = 50
 # About one metre.
-COORDINATE_PLACES = 5
+COORDINATE_DECIMAL_PLACES = 5
 MINUTES_PER_DAY = 24 * 60
 PARTNER_COLUMNS = ("name", "category", "cashback_pct")
 EARNING_CATEGORIES = [category for category, rate_bp in CATEGORY_RATES_BP.items() if rate_bp]
@@ -126,6 +126,8 @@ def build_listing(values: dict[str, Any]) -> PartnerListing:
 
 
 def build_branch(values: dict[str, Any]) -> BranchValues:
-    lat, lng = (float(round(values[column], COORDINATE_PLACES)) for column in ("lat", "lng"))
+    lat, lng = (
+        float(round(values[column], COORDINATE_DECIMAL_PLACES)) for column in ("lat", "lng")
+    )
     opens_minute, closes_minute = values["hours"]
     return values["address"], values["district"], lat, lng, opens_minute, closes_minute

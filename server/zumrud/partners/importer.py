@@ -22,7 +22,7 @@ class ImportSummary:
 
 
 def import_partners(listings: list[PartnerListing], *, remove_missing: bool) -> ImportSummary:
-    # Makes concurrent imports take turns. Reads go on.
+    # Serializes concurrent imports, and blocks no read.
     db.session.execute(text("LOCK TABLE partners IN SHARE ROW EXCLUSIVE MODE"))
     query = select(Partner).execution_options(populate_existing=True)
     unlisted_partners = {partner.merchant_id: partner for partner in db.session.scalars(query)}

@@ -1,5 +1,6 @@
 """Runs one payee's monthly payment: a utility bill's amount due, or a fixed mobile top-up."""
 
+from dataclasses import replace
 from datetime import timedelta
 from uuid import UUID
 
@@ -8,13 +9,15 @@ from zumrud.clock import get_current_time, get_month
 from zumrud.database import db
 from zumrud.debits.postings import start_debit
 from zumrud.ledger.service import LockedAccount, lock_account
-from zumrud.payees.models import AutopayRun, Payee
+from zumrud.localization import Money
+from zumrud.notifications.service import notify_user
+from zumrud.payees.models import AutopayRun, AutopayStatus, Payee
 from zumrud.payees.schedule import schedule_next_run
+from zumrud.payments import messages
 from zumrud.payments.checks import check_payment
 from zumrud.payments.drafts import build_draft
 from zumrud.payments.errors import AutopayMaximumExceededError, PaymentInProgressError
 from zumrud.payments.lookups import DueLookup, look_up_due
-from zumrud.payments.messages import notify_autopay_outcome
 from zumrud.payments.settlement import submit_payment
 from zumrud.transactions.errors import PaymentRefusedError
 from zumrud.transactions.models import Transaction
@@ -84,3 +87,24 @@ def start_autopay_debit(
     check_payment(draft, account.balance_minor, payee.biller, lookup)
     start_debit(account, draft)
     return draft
+
+
+def notify_autopay_outcome(payee: Payee, run: AutopayRun) -> None:
+    """Notify about a paid or refused run. A pending debit notifies when it settles."""
+    amount = Money(run.amount_minor or 0)
+    if run.status == AutopayStatus.PAID:
+        template = messages.TOP_UP_PAID if payee.biller.is_operator else messages.BILL_PAID
+        notify_user(
+            payee.user_id, template, run.transaction_id, nickname=payee.nickname, amount=amount
+        )
+    if run.status == AutopayStatus.NOT_PAID:
+        template = messages.TOP_UP_NOT_PAID if payee.biller.is_operator else messages.BILL_NOT_PAID
+        body = messages.BODY_BY_REASON.get(run.reason or "", template.body)
+        notify_user(
+            payee.user_id,
+            replace(template, body=body),
+            payee.id,
+            nickname=payee.nickname,
+            amount=amount,
+            maximum=Money(payee.autopay_max_minor or 0),
+        )

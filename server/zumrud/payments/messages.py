@@ -1,11 +1,8 @@
 """What a user is told about an autopay run."""
 
-from dataclasses import replace
-
-from zumrud.localization import LocalizedText, Money
+from zumrud.localization import LocalizedText
 from zumrud.notifications.models import Target, Tone
-from zumrud.notifications.service import NotificationTemplate, notify_user
-from zumrud.payees.models import AutopayRun, AutopayStatus, Payee
+from zumrud.notifications.service import NotificationTemplate
 
 PAID_BODY = LocalizedText(
     az="{nickname}: {amount}", ru="{nickname}: {amount}", en="{nickname}: {amount}"
@@ -107,24 +104,3 @@ BODY_BY_REASON = {
         en="{nickname}: you’ve reached today’s limit for mobile top-ups.",
     ),
 }
-
-
-def notify_autopay_outcome(payee: Payee, run: AutopayRun) -> None:
-    """Notify about a paid or refused run. A pending debit notifies when it settles."""
-    amount = Money(run.amount_minor or 0)
-    if run.status == AutopayStatus.PAID:
-        template = TOP_UP_PAID if payee.biller.is_operator else BILL_PAID
-        notify_user(
-            payee.user_id, template, run.transaction_id, nickname=payee.nickname, amount=amount
-        )
-    if run.status == AutopayStatus.NOT_PAID:
-        template = TOP_UP_NOT_PAID if payee.biller.is_operator else BILL_NOT_PAID
-        body = BODY_BY_REASON.get(run.reason or "", template.body)
-        notify_user(
-            payee.user_id,
-            replace(template, body=body),
-            payee.id,
-            nickname=payee.nickname,
-            amount=amount,
-            maximum=Money(payee.autopay_max_minor or 0),
-        )
