@@ -1,3 +1,4 @@
+import './connectionEvents';
 import './testHooks';
 import { biometrics } from './biometrics';
 import { camera } from './camera';
