@@ -2,25 +2,36 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 
 import { api, readData } from './api';
 
-/** @typedef {import('./schema').components['schemas']['Card']} Card */
-
-/** @returns {import('@tanstack/react-query').UseMutationResult<Card>} */
-function useCardMutation(sendRequest, options) {
+/** Returns a function that awaits an API call that changes the card, and updates the account. */
+function useCardChange() {
   const queryClient = useQueryClient();
+  return async function applyCardChange(call) {
+    try {
+      const card = await readData(call);
+      queryClient.setQueryData(['account'], (account) => account && { ...account, card });
+    } catch (error) {
+      // After a timeout the change may have been made.
+      queryClient.invalidateQueries({ queryKey: ['account'] });
+      throw error;
+    }
+  };
+}
+
+function useCardMutation(sendRequest, options) {
+  const applyCardChange = useCardChange();
   return useMutation({
-    mutationFn: (variables) => readData(sendRequest(variables)),
-    onSuccess: (card) =>
-      queryClient.setQueryData(['account'], (account) => account && { ...account, card }),
-    // After a timeout the change may have been made.
-    onError: () => queryClient.invalidateQueries({ queryKey: ['account'] }),
+    mutationFn: (variables) => applyCardChange(sendRequest(variables)),
     ...options,
   });
 }
 
 export const useFreezeCard = () => useCardMutation(() => api.POST('/card/freeze'));
 
-export const useUnfreezeCard = () =>
-  useCardMutation((approval) => api.POST('/card/unfreeze', { body: { approval } }));
+/** Not a mutation, whose variables would keep the passcode while the screen is mounted. */
+export function useUnfreezeCard() {
+  const applyCardChange = useCardChange();
+  return (approval) => applyCardChange(api.POST('/card/unfreeze', { body: { approval } }));
+}
 
 export const useUpdateCardSwitches = () => useCardMutation((body) => api.PATCH('/card', { body }));
 

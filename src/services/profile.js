@@ -39,10 +39,15 @@ export function useClosurePreview() {
   });
 }
 
+/** Not a mutation, whose variables would keep the passcode while the screen is mounted. */
 export function useCloseAccount() {
   const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: (approval) => readData(api.POST('/account/closure', { body: { approval } })),
-    onError: () => queryClient.invalidateQueries({ queryKey: ['account', 'closure'] }),
-  });
+  return async function closeAccount(approval) {
+    try {
+      await readData(api.POST('/account/closure', { body: { approval } }));
+    } catch (error) {
+      queryClient.invalidateQueries({ queryKey: ['account', 'closure'] });
+      throw error;
+    }
+  };
 }

@@ -13,7 +13,7 @@ export function createQueryClient() {
         staleTime: 60_000,
         retry: (failureCount, error) => error.isOutcomeUnknown && failureCount < 1,
       },
-      // A mutation never waits for a connection, and its passcode or card number is not cached.
+      // A mutation is never queued for a connection, and is dropped with its screen.
       mutations: { networkMode: 'always', gcTime: 0 },
     },
   });

@@ -65,6 +65,7 @@ export function ApprovalSheet({
     onHidden?.();
   }
 
+  const shownError = error ?? (isOnline ? null : { code: 'network_error' });
   const sheetProps = {
     isVisible,
     onClose: () => !isSubmitting && onClose(),
@@ -83,9 +84,9 @@ export function ApprovalSheet({
         </Text>
         <PasscodePad
           onComplete={(passcode) => runExclusively(() => onApprove({ passcode }))}
-          errorText={getErrorText(error)}
+          errorText={getErrorText(shownError)}
           errorKey={error}
-          isDisabled={isSubmitting}
+          isDisabled={isSubmitting || !isOnline}
           extraKey={
             biometric && { label: biometric.label, icon: biometric.icon, onPress: startApproval }
           }
@@ -96,7 +97,7 @@ export function ApprovalSheet({
 
   const footer = (
     <>
-      <ErrorNotice error={error ?? (isOnline ? null : { code: 'network_error' })} />
+      <ErrorNotice error={shownError} />
       <Button
         label={confirmLabel}
         variant={confirmVariant}

@@ -28,7 +28,7 @@ export function useCardFreeze(card) {
   }
 
   async function approveUnfreeze(approval) {
-    await unfreezeCard.mutateAsync(approval);
+    await unfreezeCard(approval);
     playSuccessHaptic();
     setIsApprovalVisible(false);
   }

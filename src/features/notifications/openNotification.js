@@ -1,17 +1,22 @@
-const buildTabRoute = (screen) => ['Tabs', { screen }, { pop: true }];
+import { CommonActions, StackActions } from '@react-navigation/native';
 
-const ROUTE_BUILDERS = {
-  bonuses: () => buildTabRoute('Bonuses'),
-  card: () => ['Card'],
-  payee: (payeeId) => ['Payee', { payeeId }],
-  profile: () => buildTabRoute('Profile'),
-  ticket: (ticketId) => ['SupportChat', { ticketId }],
-  transaction: (transactionId) => ['Receipt', { transactionId }],
-  verification: () => ['Verification'],
+const buildTabAction = (screen) => CommonActions.navigate('Tabs', { screen }, { pop: true });
+
+// `navigate` would replace the params of an open screen, and with them a chat's unsent text.
+const ACTION_BUILDERS = {
+  bonuses: () => buildTabAction('Bonuses'),
+  card: () => CommonActions.navigate('Card'),
+  payee: (payeeId) => StackActions.push('Payee', { payeeId }),
+  profile: () => buildTabAction('Profile'),
+  ticket: (ticketId) => StackActions.push('SupportChat', { ticketId }),
+  transaction: (transactionId) => StackActions.push('Receipt', { transactionId }),
+  verification: () => CommonActions.navigate('Verification'),
 };
 
 /** Opens the screen that a notification or a push message is about. */
 export function openNotification(navigation, { target, target_id: targetId }) {
   // A newer server can send a target that this version does not know.
-  navigation.navigate(...(ROUTE_BUILDERS[target]?.(targetId) ?? ['Notifications']));
+  navigation.dispatch(
+    ACTION_BUILDERS[target]?.(targetId) ?? CommonActions.navigate('Notifications'),
+  );
 }

@@ -19,7 +19,7 @@ export function usePushToasts() {
     queryClient.invalidateQueries({ queryKey: ['notifications'] });
     queryClient.invalidateQueries({ queryKey: ['account'], exact: true });
     const routeParams = navigation.getState()?.routes.at(-1).params ?? {};
-    if (Object.values(routeParams).includes(message.target_id)) return;
+    if (message.target_id && Object.values(routeParams).includes(message.target_id)) return;
     showToast({
       title: message.title,
       description: message.body,

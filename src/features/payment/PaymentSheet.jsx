@@ -8,8 +8,9 @@ import { useFormat } from '../../hooks/useFormat';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { ApprovalSheet } from '../approval/ApprovalSheet';
 import { useSession } from '../session/SessionContext';
-import { identitiesOnScreen } from './paymentKeys';
+import { pauseRecovery } from './recoveryPause';
 import { submitPayment } from './submitPayment';
+import { outcomeHandlers } from './usePaymentRecovery';
 import { useQuoteRows } from './useQuoteRows';
 import { useShowReceipt } from './useShowReceipt';
 
@@ -20,7 +21,7 @@ const CHANGED_TOPICS = ['account', 'transactions', 'bonuses', 'payees', 'savedCa
  *
  * `sendPayment({ idempotency_key, approval })` calls the API. `identity` lists what makes this
  * payment distinct besides its amount; it is stored, so it must hold no card number. `quote` adds
- * the fee, earning and balance rows after `rows`. `onSubmitted(response)` replaces the receipt.
+ * the fee, earning and balance rows after `rows`. `onSubmitted(transaction)` replaces the receipt.
  */
 export function PaymentSheet({
   identity,
@@ -34,6 +35,7 @@ export function PaymentSheet({
   confirmLabel,
   onSubmitted,
   onError,
+  isVisible,
   onClose,
   ...sheetProps
 }) {
@@ -49,31 +51,36 @@ export function PaymentSheet({
   const payLabel =
     confirmLabel ?? t('payment.pay', { amount: formatMoney(quote?.total_minor ?? amountMinor) });
 
+  useEffect(() => (isVisible ? pauseRecovery() : undefined), [isVisible]);
   useEffect(
-    () => () => sentIdentities.forEach((sent) => identitiesOnScreen.delete(sent)),
+    () => () => sentIdentities.forEach((sent) => outcomeHandlers.delete(sent)),
     [sentIdentities],
   );
+
+  function finishPayment(transaction) {
+    CHANGED_TOPICS.forEach((topic) => queryClient.invalidateQueries({ queryKey: [topic] }));
+    (onSubmitted ?? showReceipt)(transaction);
+  }
 
   async function handleApprove(approval) {
     // The button can still be tapped while the sheet slides away.
     if (isPaidRef.current) return;
     const fullIdentity = [...identity, amountMinor].join(':');
     sentIdentities.add(fullIdentity);
-    identitiesOnScreen.add(fullIdentity);
+    outcomeHandlers.set(fullIdentity, finishPayment);
+    // A live update can unmount the sheet before the response arrives.
+    const resumeRecovery = pauseRecovery();
     try {
-      const response = await submitPayment({
-        userId,
-        identity: fullIdentity,
-        approval,
-        sendPayment,
-      });
+      const payment = { userId, identity: fullIdentity, amountMinor, approval, sendPayment };
+      const transaction = await submitPayment(payment);
       isPaidRef.current = true;
       onClose();
-      CHANGED_TOPICS.forEach((topic) => queryClient.invalidateQueries({ queryKey: [topic] }));
-      (onSubmitted ?? showReceipt)(response);
+      finishPayment(transaction);
     } catch (error) {
       onError?.(error);
       throw error;
+    } finally {
+      resumeRecovery();
     }
   }
 
@@ -86,6 +93,7 @@ export function PaymentSheet({
       description={`${title} · ${formatMoney(amountMinor)}`}
       confirmLabel={payLabel}
       onApprove={handleApprove}
+      isVisible={isVisible}
       onClose={onClose}
       onHidden={handleHidden}
       {...sheetProps}

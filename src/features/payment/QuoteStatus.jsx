@@ -47,7 +47,7 @@ export function PaymentProblem({ problem, onRetry }) {
     insufficient_balance: () => ({
       prefix: `${t('payment.available', { amount: formatMoney(problem.details.available_minor) })} · `,
       label: t('payment.topUp'),
-      onPress: () => navigation.navigate('TopUp'),
+      onPress: () => navigation.navigate('TopUp', { isAboveDraft: true }),
     }),
     card_frozen: () => ({
       label: t('payment.unfreeze'),

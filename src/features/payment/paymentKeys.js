@@ -7,26 +7,23 @@ import { buildUserStorageKey } from '../cache/userStorage';
 
 const buildStorageKey = (userId, identity) => buildUserStorageKey(userId, `payment.${identity}`);
 
-/** Returns the unresolved key of the payment with `identity`, or stores and returns a new one. */
-export async function reservePaymentKey(userId, identity) {
+/** Stores the unresolved key of the payment with `identity`, or a new one, and returns its record. */
+export async function reservePaymentKey(userId, identity, amountMinor) {
   const storageKey = buildStorageKey(userId, identity);
   const storedRecord = JSON.parse(await AsyncStorage.getItem(storageKey));
-  const key = storedRecord?.key ?? uuid.v4();
-  await AsyncStorage.setItem(storageKey, JSON.stringify({ key, identity, sentAt: Date.now() }));
-  return key;
+  const record = { key: storedRecord?.key ?? uuid.v4(), identity, amountMinor, sentAt: Date.now() };
+  await AsyncStorage.setItem(storageKey, JSON.stringify(record));
+  return { ...record, isRetry: storedRecord !== null };
 }
 
 export function deletePaymentKey(userId, identity) {
   return AsyncStorage.removeItem(buildStorageKey(userId, identity));
 }
 
-/** Returns `{ key, identity, sentAt }` for each payment whose outcome is unknown. */
+/** Returns `{ key, identity, amountMinor, sentAt }` for each payment whose outcome is unknown. */
 export async function listPaymentKeys(userId) {
   const prefix = buildStorageKey(userId, '');
   const storageKeys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
   const entries = await AsyncStorage.multiGet(storageKeys);
   return entries.filter(([, text]) => text).map(([, text]) => JSON.parse(text));
 }
-
-/** The identities that a mounted payment sheet has sent. The sheet resolves them, not recovery. */
-export const identitiesOnScreen = new Set();

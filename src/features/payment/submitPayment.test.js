@@ -5,6 +5,7 @@ import { submitPayment } from './submitPayment';
 
 const TRANSACTION = { id: 'transaction-1' };
 const LOST_RESPONSE = new ApiError(0, { code: 'network_error' });
+const WRONG_PASSCODE = new ApiError(403, { code: 'wrong_passcode' });
 
 const submitWith = (sendPayment, identity = 'mobile:1000') =>
   submitPayment({ userId: 'user-1', identity, sendPayment });
@@ -15,6 +16,13 @@ async function collectKeysAfterFailure(error, nextIdentity) {
   await expect(submitWith(sendPayment)).rejects.toThrow(ApiError);
   await submitWith(sendPayment, nextIdentity);
   return sendPayment.mock.calls.map(([body]) => body.idempotency_key);
+}
+
+/** Loses the response and the lookup of a payment that the server stored as `transaction`. */
+async function loseOutcome(transaction) {
+  await expect(submitWith(() => Promise.reject(LOST_RESPONSE))).rejects.toThrow(ApiError);
+  const [{ key }] = await listPaymentKeys('user-1');
+  mockApi({ [`GET /transactions/by-key/${key}`]: transaction });
 }
 
 beforeEach(() => mockApi({}));
@@ -34,7 +42,6 @@ test('deletes the key after success', async () => {
 test.each([
   ['a lost response', LOST_RESPONSE],
   ['a server error', new ApiError(500)],
-  ['a wrong passcode', new ApiError(403, { code: 'wrong_passcode' })],
 ])('reuses the key after %s', async (_, error) => {
   const [firstKey, secondKey] = await collectKeysAfterFailure(error);
 
@@ -73,4 +80,42 @@ test('reports an unknown outcome when the lookup fails too', async () => {
   }
 
   await expect(submitWith(sendPayment)).rejects.toMatchObject({ code: 'payment_outcome_unknown' });
+});
+
+test('leaves no key to recover after a wrong passcode on the first attempt', async () => {
+  await expect(submitWith(() => Promise.reject(WRONG_PASSCODE))).rejects.toBe(WRONG_PASSCODE);
+
+  expect(await listPaymentKeys('user-1')).toEqual([]);
+});
+
+test('keeps the key of a lost response after a wrong passcode on the retry', async () => {
+  await expect(submitWith(() => Promise.reject(LOST_RESPONSE))).rejects.toThrow(ApiError);
+
+  const [retryKey, nextKey] = await collectKeysAfterFailure(WRONG_PASSCODE);
+
+  expect(nextKey).toBe(retryKey);
+});
+
+test('returns the first attempt instead of sending a retry that would be refused', async () => {
+  await loseOutcome(TRANSACTION);
+  const refusePayment = () => Promise.reject(new ApiError(422, { code: 'provider_refused' }));
+
+  expect(await submitWith(refusePayment)).toEqual(TRANSACTION);
+});
+
+test('reports a paid first attempt instead of sending the edited payment', async () => {
+  await loseOutcome({ ...TRANSACTION, status: 'completed', amount_minor: 1000 });
+  const sendPayment = jest.fn();
+
+  await expect(submitWith(sendPayment, 'mobile:2000')).rejects.toMatchObject({
+    code: 'earlier_payment_found',
+    details: { amount_minor: 1000 },
+  });
+  expect(sendPayment).not.toHaveBeenCalled();
+});
+
+test('sends the edited payment when the first attempt failed', async () => {
+  await loseOutcome({ id: 'transaction-0', status: 'failed' });
+
+  expect(await submitWith(async () => TRANSACTION, 'mobile:2000')).toEqual(TRANSACTION);
 });

@@ -4,14 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { PasscodePad, ScreenHeader, showToast } from '../../components';
 import { usePasscodeErrorText } from '../../features/approval/usePasscodeErrorText';
 import { useSession } from '../../features/session/SessionContext';
-import { changePasscode, unlockSession } from '../../services/auth';
+import { unlockSession } from '../../services/auth';
 import { NewPasscodeForm } from './NewPasscodeForm';
 import { PasscodeLayout } from './PasscodeLayout';
+import { useChangePasscode } from './useChangePasscode';
 
 export function ChangePasscodeScreen({ navigation }) {
   const { t } = useTranslation('auth');
   const getErrorText = usePasscodeErrorText();
   const { status } = useSession();
+  const changePasscode = useChangePasscode();
   const [currentPasscode, setCurrentPasscode] = useState(null);
   const [error, setError] = useState(null);
   // Whoever unlocks the app next must know the current passcode too.

@@ -50,7 +50,7 @@ export function CloseAccountScreen() {
   const isBlocked = query.data?.blockers.length > 0;
 
   async function handleApprove(approval) {
-    await closeAccount.mutateAsync(approval);
+    await closeAccount(approval);
     // The server has revoked the session, so its answer signs the app out.
     await refreshSession();
   }

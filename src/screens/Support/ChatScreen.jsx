@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -33,8 +32,8 @@ function ChatSkeleton() {
   );
 }
 
-function Chat({ ticketId, transactionId }) {
-  const navigation = useNavigation();
+export function ChatScreen({ navigation, route }) {
+  const { ticketId, transactionId } = route.params ?? {};
   const [draft, setDraft] = useState('');
   const outbox = useOutbox(ticketId, transactionId);
   const query = useTicket(outbox.ticketId);
@@ -43,8 +42,7 @@ function Chat({ ticketId, transactionId }) {
 
   // Pushes about the ticket in the route's params show no toast.
   useEffect(() => {
-    if (outbox.ticketId !== ticketId)
-      navigation.setParams({ ticketId: outbox.ticketId, isNew: true });
+    if (outbox.ticketId !== ticketId) navigation.setParams({ ticketId: outbox.ticketId });
   }, [outbox.ticketId, ticketId, navigation]);
 
   // A message whose response was lost can reach the thread through a live update.
@@ -79,13 +77,5 @@ function Chat({ ticketId, transactionId }) {
       {renderContent()}
       <LeaveChatSheet hasUnsentText={draft.trim() !== '' || unsentMessages.length > 0} />
     </Screen>
-  );
-}
-
-export function ChatScreen({ route }) {
-  const { ticketId, transactionId, isNew } = route.params ?? {};
-  // A tapped push replaces the params of a chat that is already open, which must then reset.
-  return (
-    <Chat key={isNew ? undefined : ticketId} ticketId={ticketId} transactionId={transactionId} />
   );
 }

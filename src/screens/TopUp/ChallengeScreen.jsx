@@ -9,6 +9,7 @@ import { EmptyState, ErrorNotice, QueryView, Screen, Skeleton, TextButton } from
 import { useAdapters } from '../../context/AdaptersContext';
 import { CoverContext } from '../../context/CoverContext';
 import { useShowReceipt } from '../../features/payment/useShowReceipt';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useCancelTopup, useTopup } from '../../services/topups';
 
 /** A pending top-up's 3-D Secure check. The result comes from the server, never from the page. */
@@ -18,6 +19,7 @@ export function ChallengeScreen({ route }) {
   const isCovered = use(CoverContext);
   const topup = useTopup(transactionId, useIsFocused() && !isCovered);
   const cancelTopup = useCancelTopup(transactionId);
+  const isOnline = useIsOnline();
   const showReceipt = useShowReceipt();
 
   const transaction = topup.data?.transaction;
@@ -34,7 +36,7 @@ export function ChallengeScreen({ route }) {
         label={t('challenge.cancel')}
         tone="danger"
         variant="body"
-        isDisabled={cancelTopup.isPending}
+        isDisabled={cancelTopup.isPending || !isOnline}
         onPress={cancelTopup.mutate}
       />
     </>

@@ -11,7 +11,10 @@ import { useCardTopUp } from './useCardTopUp';
 
 const METHODS = ['card', 'terminal'];
 
-/** The optional param `repeat` is an earlier top-up, whose card and amount are prefilled. */
+/**
+ * The optional param `repeat` is an earlier top-up, whose card and amount are prefilled. With
+ * `isAboveDraft`, the receipt leads back to the payment that needed the money.
+ */
 export function TopUpScreen({ route }) {
   const { t } = useTranslation('topUp');
   const [method, setMethod] = useState('card');
@@ -30,24 +33,22 @@ export function TopUpScreen({ route }) {
     </>
   );
 
-  if (method === 'terminal') {
-    return (
-      <Screen header={header} isScrollable={false}>
-        <TerminalTopUpPanel />
-      </Screen>
-    );
-  }
   return (
-    <Screen header={header} footer={topUp.options && <TopUpButton topUp={topUp} />}>
-      <QueryView query={topUp.loadingQuery} skeleton={<CardTopUpSkeleton />}>
-        {() => (
-          <>
-            <CardTopUpForm topUp={topUp} />
-            <TopUpSheets topUp={topUp} />
-          </>
-        )}
-      </QueryView>
-    </Screen>
+    <>
+      {method === 'terminal' ? (
+        <Screen header={header} isScrollable={false}>
+          <TerminalTopUpPanel />
+        </Screen>
+      ) : (
+        <Screen header={header} footer={topUp.options && <TopUpButton topUp={topUp} />}>
+          <QueryView query={topUp.loadingQuery} skeleton={<CardTopUpSkeleton />}>
+            {() => <CardTopUpForm topUp={topUp} />}
+          </QueryView>
+        </Screen>
+      )}
+      {/* Mounted for both methods, so that switching keeps a typed card. */}
+      {topUp.options && <TopUpSheets topUp={topUp} />}
+    </>
   );
 }
 
