@@ -9,7 +9,7 @@ test.beforeEach(async ({ phone, sandbox }) => {
   await phone.signIn(cardholder);
 });
 
-async function waitUntilStored(phone, text) {
+async function waitForStoredText(phone, text) {
   await expect.poll(() => phone.page.evaluate(() => JSON.stringify(localStorage))).toContain(text);
 }
 
@@ -38,7 +38,7 @@ test('shows a receipt after a cold start with the server unreachable', async ({
   phone,
   sandbox,
 }) => {
-  await waitUntilStored(phone, '28 May metrosu');
+  await waitForStoredText(phone, '28 May metrosu');
   await sandbox.run('set_fault', { target: 'api', mode: 'server_error' });
 
   await phone.restart();

@@ -7,7 +7,7 @@ const CATALOG_FAULT = { target: 'api', path_contains: 'GET /partners' };
 const getRows = (phone) => phone.page.getByTestId('partner-row').filter({ visible: true });
 const getCard = (phone) => phone.page.getByTestId('branch-card');
 const searchPartners = (phone, text) => phone.getField('Search by name or category').fill(text);
-const choose = (phone, name) => phone.getByRole('radio', name).click();
+const selectOption = (phone, name) => phone.getByRole('radio', name).click();
 
 async function openBereket(phone) {
   await searchPartners(phone, 'bereket');
@@ -38,11 +38,11 @@ test('offers to clear a search that matches nothing', async ({ phone, sandbox })
 test('filters by category and sorts by name', async ({ phone, sandbox }) => {
   await openPartners(phone, await sandbox.createCardholder(), LOCATED);
 
-  await choose(phone, 'Pharmacies');
+  await selectOption(phone, 'Pharmacies');
   await phone.tap('Nearest');
   await expect(phone.getByRole('radio', 'Nearest first')).toBeChecked();
   await phone.capture('partners-sort');
-  await choose(phone, 'By name');
+  await selectOption(phone, 'By name');
 
   await expect(getRows(phone)).toHaveText([/Çoban/, /Gecə/, /Kəklik/, /Nəbz/, /Şəfa/, /Yarpız/]);
   await expect(phone.getText('Sort partners')).toBeHidden();
@@ -70,7 +70,7 @@ test('offers districts when location is denied', async ({ phone, sandbox }) => {
   await phone.capture('partners-location-denied');
 
   await phone.getField('Search districts and cities').fill('sheki');
-  await choose(phone, /^Şəki/);
+  await selectOption(phone, /^Şəki/);
 
   await expect(getRows(phone).first()).toContainText('Pitiçi Baba');
   await expect(phone.getButton('Open Settings')).toBeHidden();
@@ -91,7 +91,7 @@ test('asks for location when sorting by distance without it', async ({ phone, sa
   await openPartners(phone, await sandbox.createCardholder(), { locationAccess: 'off' });
 
   await phone.tap('Highest rate');
-  await choose(phone, /^Nearest first/);
+  await selectOption(phone, /^Nearest first/);
 
   await phone.expectText('Switch on location in your phone’s settings');
   await phone.capture('partners-location-off');
@@ -100,7 +100,7 @@ test('asks for location when sorting by distance without it', async ({ phone, sa
 test('keeps a saved partner under Saved', async ({ phone, sandbox }) => {
   const cardholder = await sandbox.createCardholder();
   await openPartners(phone, cardholder, LOCATED);
-  await choose(phone, 'Saved');
+  await selectOption(phone, 'Saved');
   await phone.expectText('No saved partners yet');
   await phone.capture('partners-saved-empty');
   await phone.tap('Browse partners');
@@ -108,7 +108,7 @@ test('keeps a saved partner under Saved', async ({ phone, sandbox }) => {
 
   await phone.tap('Save partner');
   await phone.tap('Back');
-  await choose(phone, 'Saved');
+  await selectOption(phone, 'Saved');
 
   await expect(getRows(phone)).toHaveText([/Bərəkət Market/]);
   await phone.capture('partners-saved');
@@ -135,7 +135,7 @@ test('pays the rate that it shows, and links the purchase back', async ({ phone,
 
 test('shows the selected branch on the map and opens its partner', async ({ phone, sandbox }) => {
   await openPartners(phone, await sandbox.createCardholder(), LOCATED);
-  await choose(phone, 'Supermarkets');
+  await selectOption(phone, 'Supermarkets');
   await phone.tap('Show the map');
 
   await phone.tap(/^Bərəkət Market, 7% cashback, Nizami küç\. 84/);
@@ -165,7 +165,7 @@ test('zooms into a cluster, and recentres', async ({ phone, sandbox }) => {
 test('narrows the map by the list’s search until it is cleared', async ({ phone, sandbox }) => {
   await openPartners(phone, await sandbox.createCardholder(), LOCATED);
   await searchPartners(phone, 'kino');
-  await choose(phone, 'Cinemas');
+  await selectOption(phone, 'Cinemas');
   await phone.tap('Show the map');
   await phone.expectText('Showing: kino');
   await expect(phone.getButton(/^Samovar/)).toBeHidden();

@@ -17,7 +17,7 @@ async function enterWrongCodes(phone, phoneNumber, count) {
   }
 }
 
-async function useUpHourlySends(sandbox, phoneNumber) {
+async function exhaustSmsSendLimit(sandbox, phoneNumber) {
   for (let index = 0; index < 5; index += 1) {
     await sandbox.callApi({}, 'POST', '/auth/code', { phone: phoneNumber });
     await sandbox.run('age_sms_codes', { phone: phoneNumber, seconds: 60 });
@@ -73,7 +73,7 @@ test('sends the code once the SMS gateway is back', async ({ phone, sandbox }) =
 
 test('says when a number can get its next code', async ({ phone, sandbox }) => {
   const phoneNumber = generatePhone();
-  await useUpHourlySends(sandbox, phoneNumber);
+  await exhaustSmsSendLimit(sandbox, phoneNumber);
   await phone.launch();
   await phone.tap('Continue with mobile number');
 

@@ -17,7 +17,7 @@ async function restartOffline(phone) {
   await phone.restart();
 }
 
-const reconnect = (phone) => phone.page.unrouteAll();
+const restoreConnection = (phone) => phone.page.unrouteAll();
 
 test('falls back to the passcode when the face prompt is cancelled', async ({ phone, sandbox }) => {
   const cardholder = await sandbox.createCardholder({ has_biometrics: true });
@@ -124,7 +124,7 @@ test('opens offline by biometrics, and refreshes once online', async ({ phone, s
   await sandbox.callApi(cardholder, 'POST', '/auth/lock');
   await sandbox.run('pay_cash_in', { phone: cardholder.phone, amount_minor: 1000 });
 
-  await reconnect(phone);
+  await restoreConnection(phone);
 
   await expect(phone.getBalance()).toHaveText('60.00 ₼');
 });
@@ -135,7 +135,7 @@ test('asks for a connection when offline without biometrics', async ({ phone, sa
   await restartOffline(phone);
   await phone.expectText('Connect to unlock');
   await phone.capture('auth-offline');
-  await reconnect(phone);
+  await restoreConnection(phone);
   await phone.enterPasscode();
 
   await expectHome(phone);

@@ -7,7 +7,7 @@ const POLL_INTERVAL_MS = 3000;
 const buildParams = (transactionId) => ({ path: { transaction_id: transactionId } });
 
 /** @returns {import('@tanstack/react-query').UseQueryResult<import('./schema').components['schemas']['TopupOptions']>} */
-export function useTopupOptions() {
+export function useTopUpOptions() {
   return useQuery({
     queryKey: ['transactions', 'topupOptions'],
     queryFn: () => readData(api.GET('/topups/options')),
@@ -15,13 +15,13 @@ export function useTopupOptions() {
 }
 
 /** Not a hook, so that the card's number and CVV enter no cache. */
-export const createTopup = (body) => readData(api.POST('/topups', { body }));
+export const createTopUp = (body) => readData(api.POST('/topups', { body }));
 
 /**
  * Reads a top-up, and polls it while `isVisible`.
  * @returns {import('@tanstack/react-query').UseQueryResult<import('./schema').components['schemas']['Topup']>}
  */
-export function useTopup(transactionId, isVisible) {
+export function useTopUp(transactionId, isVisible) {
   return useQuery({
     queryKey: ['transactions', 'topup', transactionId],
     queryFn: () =>
@@ -31,7 +31,7 @@ export function useTopup(transactionId, isVisible) {
   });
 }
 
-export function useCancelTopup(transactionId) {
+export function useCancelTopUp(transactionId) {
   const queryClient = useQueryClient();
   const params = buildParams(transactionId);
   return useMutation({

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { showToast, SwitchRow } from '../../components';
-import { useErrorText } from '../../hooks/useErrorText';
+import { useErrorToast } from '../../hooks/useErrorToast';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { ApprovalSheet } from '../approval/ApprovalSheet';
 import { useBiometricApproval } from '../approval/useBiometricApproval';
@@ -13,7 +13,7 @@ import { BIOMETRIC_ICONS, useBiometricKind } from './useBiometricKind';
 /** A row for a `RowGroup`. On a phone without biometrics it is disabled and says why. */
 export function BiometricToggleRow() {
   const { t } = useTranslation('auth');
-  const getErrorText = useErrorText();
+  const showErrorToast = useErrorToast();
   const isOnline = useIsOnline();
   const kind = useBiometricKind();
   const isOn = Boolean(useBiometricApproval());
@@ -23,7 +23,7 @@ export function BiometricToggleRow() {
 
   const disabling = useMutation({
     mutationFn: disableBiometrics,
-    onError: (error) => showToast({ kind: 'warning', title: getErrorText(error) }),
+    onError: (error) => showErrorToast(t('common:states.notSaved'), error),
   });
 
   async function handleApprove(approval) {

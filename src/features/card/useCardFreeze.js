@@ -1,15 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { showToast } from '../../components';
-import { useErrorText } from '../../hooks/useErrorText';
+import { useErrorToast } from '../../hooks/useErrorToast';
 import { useFreezeCard, useUnfreezeCard } from '../../services/card';
 import { playErrorHaptic, playSuccessHaptic } from '../../utils/haptics';
 
 /** Freezing is one tap. Unfreezing opens the `ApprovalSheet` that takes `approvalProps`. */
 export function useCardFreeze(card) {
   const { t } = useTranslation('card');
-  const getErrorText = useErrorText();
+  const showErrorToast = useErrorToast();
   const freezeCard = useFreezeCard();
   const unfreezeCard = useUnfreezeCard();
   const [isApprovalVisible, setIsApprovalVisible] = useState(false);
@@ -23,7 +22,7 @@ export function useCardFreeze(card) {
       playSuccessHaptic();
     } catch (error) {
       playErrorHaptic();
-      showToast({ kind: 'warning', title: t('freeze.failed'), description: getErrorText(error) });
+      showErrorToast(t('freeze.failed'), error);
     }
   }
 

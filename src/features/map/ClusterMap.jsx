@@ -25,7 +25,7 @@ function MeasuredMap({ points, position, selectedId, onSelect, describePoint, si
   const { isDark } = useTheme();
   const insets = useSafeAreaInsets();
   const selectedPoint = points.find(({ id }) => id === selectedId);
-  const { mapRef, initialRegion, region, setRegion, moveTo, moveHome, moveAboveCard } =
+  const { mapRef, initialRegion, region, setRegion, moveTo, resetRegion, moveAboveCard } =
     useMapCamera({
       points,
       position,
@@ -46,18 +46,18 @@ function MeasuredMap({ points, position, selectedId, onSelect, describePoint, si
   function renderCluster({ leader, members }) {
     const isSelected = members.includes(selectedPoint);
     const point = isSelected ? selectedPoint : leader;
-    const { label, ...face } = describePoint(point);
+    const { label, ...pillProps } = describePoint(point);
     const count = members.length;
     return (
       <Marker
         // A native marker is a bitmap, so a new look needs a new marker.
-        key={[point.id, face.text, count, isSelected, isDark].join()}
+        key={[point.id, pillProps.text, count, isSelected, isDark].join()}
         point={leader}
         label={count > 1 ? t('cluster', { label, count: count - 1 }) : label}
         zIndex={isSelected ? 2 : 1}
         onPress={() => handleClusterPress(members)}
       >
-        <MarkerPill {...face} count={count} isSelected={isSelected} />
+        <MarkerPill {...pillProps} count={count} isSelected={isSelected} />
       </Marker>
     );
   }
@@ -84,7 +84,7 @@ function MeasuredMap({ points, position, selectedId, onSelect, describePoint, si
         style={{ bottom: insets.bottom + 28, pointerEvents: 'box-none' }}
       >
         <View className="self-end rounded-full" style={FLOATING_STYLE}>
-          <IconButton icon={LocateFixed} label={t('recentre')} onPress={moveHome} />
+          <IconButton icon={LocateFixed} label={t('recentre')} onPress={resetRegion} />
         </View>
         {children}
       </View>

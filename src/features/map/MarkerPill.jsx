@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { Icon, Text } from '../../components';
 
-/** A marker's face: `text` or `icon`, with the number of points when it stands for several. */
+/** A marker's content: `text` or `icon`, with the number of points when it stands for several. */
 export function MarkerPill({ text, icon, count, isSelected }) {
   const tone = isSelected ? 'background' : 'ink';
   return (

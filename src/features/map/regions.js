@@ -64,7 +64,7 @@ function listCorePoints(points) {
 }
 
 /** Returns the region around `position` and its nearest points, or else around most `points`. */
-export function chooseHomeRegion(points, position, size) {
+export function chooseDefaultRegion(points, position, size) {
   if (points.length === 0) return fitRegion([position ?? BAKU_CENTRE], size);
   const nearbyPoints = position
     ? points.filter((point) => calculateDistance(position, point) <= MAX_NEARBY_DISTANCE_M)

@@ -1,4 +1,4 @@
-import { chooseHomeRegion, isInView } from './regions';
+import { chooseDefaultRegion, isInView } from './regions';
 
 const SIZE = { width: 390, height: 600 };
 const BAKU_POINTS = [0, 1, 2, 3].map((index) => ({ lat: 40.37 + index / 100, lng: 49.84 }));
@@ -6,7 +6,7 @@ const GANJA = { lat: 40.68, lng: 46.36 };
 const POINTS = [...BAKU_POINTS, GANJA];
 
 const listVisiblePoints = (position) =>
-  POINTS.filter((point) => isInView(point, chooseHomeRegion(POINTS, position, SIZE), SIZE));
+  POINTS.filter((point) => isInView(point, chooseDefaultRegion(POINTS, position, SIZE), SIZE));
 
 test('shows the city with most points when there is no position', () => {
   expect(listVisiblePoints(null)).toEqual(BAKU_POINTS);

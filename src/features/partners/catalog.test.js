@@ -29,7 +29,7 @@ const PARTNERS = indexPartners(
 );
 
 const listNames = (partners) => partners.map(({ name }) => name);
-const search = (criteria) =>
+const searchPartnerNames = (criteria) =>
   listNames(filterPartners(PARTNERS, { searchText: '', filter: 'all', ...criteria }));
 
 test.each([
@@ -41,19 +41,19 @@ test.each([
   ['аптека', 'Şəfa'],
   ['benzin', 'Xəzri'],
 ])('search %j finds %s', (searchText, expectedName) => {
-  expect(search({ searchText })).toEqual([expectedName]);
+  expect(searchPartnerNames({ searchText })).toEqual([expectedName]);
 });
 
 test('search for punctuation alone finds nothing', () => {
-  expect(search({ searchText: '%(' })).toEqual([]);
+  expect(searchPartnerNames({ searchText: '%(' })).toEqual([]);
 });
 
 test('a category keeps only its partners', () => {
-  expect(search({ filter: 'fuel' })).toEqual(['Xəzri']);
+  expect(searchPartnerNames({ filter: 'fuel' })).toEqual(['Xəzri']);
 });
 
 test('the saved filter keeps only saved partners', () => {
-  expect(search({ filter: 'saved', savedIds: new Set(['Şəfa']) })).toEqual(['Şəfa']);
+  expect(searchPartnerNames({ filter: 'saved', savedIds: new Set(['Şəfa']) })).toEqual(['Şəfa']);
 });
 
 test.each([

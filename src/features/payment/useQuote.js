@@ -3,7 +3,7 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useIsOnline } from '../../hooks/useIsOnline';
 
-const TYPING_PAUSE_MS = 200;
+const DEBOUNCE_MS = 200;
 
 /**
  * Asks the server about the payment `request` (null while the form is incomplete) once typing
@@ -15,7 +15,7 @@ const TYPING_PAUSE_MS = 200;
 export function useQuote(name, request, fetchQuote) {
   const isOnline = useIsOnline();
   const requestText = JSON.stringify(request);
-  const isSettled = useDebouncedValue(requestText, TYPING_PAUSE_MS) === requestText;
+  const isSettled = useDebouncedValue(requestText, DEBOUNCE_MS) === requestText;
   const query = useQuery({
     // Under 'account', so that a change of the balance or the card refreshes it.
     queryKey: ['account', 'quote', name, request],

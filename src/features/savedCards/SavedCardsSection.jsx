@@ -16,7 +16,8 @@ import {
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useSavedCards } from '../../services/savedCards';
 import { BankCardRow } from './BankCardRow';
-import { DeleteCardSheet, RenameCardSheet } from './SavedCardSheets';
+import { DeleteCardSheet } from './DeleteCardSheet';
+import { RenameCardSheet } from './RenameCardSheet';
 
 const PURPOSES = ['topup', 'transfer_dest'];
 

@@ -46,7 +46,7 @@ export function SmsCodeForm({ sentCode, onResent, verifyCode }) {
           ref={inputRef}
           onChange={handleChange}
           isInvalid={Boolean(refusal)}
-          isFrozen={verification.isPending || VOID_CODE_ERRORS.includes(refusal?.code)}
+          isReadOnly={verification.isPending || VOID_CODE_ERRORS.includes(refusal?.code)}
         />
       </Shake>
       {refusal && <FieldError message={getErrorText(refusal)} className="justify-center" />}

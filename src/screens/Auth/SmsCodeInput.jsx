@@ -18,8 +18,8 @@ const buildTheme = (colors, isInvalid) => ({
   focusStickStyle: { height: 26 },
 });
 
-/** Six boxes with SMS autofill. `isFrozen` ignores input but keeps the keyboard open. */
-export function SmsCodeInput({ ref, onChange, isInvalid, isFrozen }) {
+/** Six boxes with SMS autofill. `isReadOnly` ignores input but keeps the keyboard open. */
+export function SmsCodeInput({ ref, onChange, isInvalid, isReadOnly }) {
   const { t } = useTranslation('auth');
   const { colors, isDark } = useTheme();
   const inputRef = useRef(null);
@@ -34,7 +34,7 @@ export function SmsCodeInput({ ref, onChange, isInvalid, isFrozen }) {
   // Replaces the library's handler, which drops a paste that contains a space.
   function handleChangeText(text) {
     const digits = extractSmsCode(text, digitsRef.current);
-    if (isFrozen || digits === digitsRef.current) return;
+    if (isReadOnly || digits === digitsRef.current) return;
     setDigits(digits);
     onChange(digits);
   }
@@ -43,7 +43,7 @@ export function SmsCodeInput({ ref, onChange, isInvalid, isFrozen }) {
     <OtpInput
       ref={inputRef}
       numberOfDigits={SMS_CODE_LENGTH}
-      hideStick={isFrozen}
+      hideStick={isReadOnly}
       focusColor={isInvalid ? colors.danger : colors.accent}
       theme={buildTheme(colors, isInvalid)}
       textProps={{ maxFontSizeMultiplier: 1.3 }}

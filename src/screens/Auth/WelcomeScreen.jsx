@@ -1,4 +1,3 @@
-import { openURL } from 'expo-linking';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Coins from 'lucide-react-native/icons/coins';
 import Globe from 'lucide-react-native/icons/globe';
@@ -11,7 +10,7 @@ import { Button, Chip, Icon, Logo, Screen, Text } from '../../components';
 import { LanguageSheet } from '../../features/language/LanguageSheet';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { LANGUAGE_NAMES } from '../../locales/i18n';
-import { getApiUrl } from '../../services/api';
+import { openTerms } from '../../services/terms';
 import { WelcomeCards } from './WelcomeCards';
 
 const BENEFIT_ICONS = { cashback: Coins, data: Wifi, free: BadgeCheck };
@@ -72,7 +71,7 @@ function TermsLink() {
   return (
     <Pressable
       role="link"
-      onPress={() => openURL(`${getApiUrl()}/terms?language=${i18n.language}`)}
+      onPress={() => openTerms(i18n.language)}
       className="min-h-11 justify-center active:opacity-60"
     >
       <Text variant="caption" tone="muted" className="text-center">

@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
-import { showToast, SwitchRow } from '../../components';
-import { useErrorText } from '../../hooks/useErrorText';
+import { SwitchRow } from '../../components';
+import { useErrorToast } from '../../hooks/useErrorToast';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useUpdateCardSwitches } from '../../services/card';
 
 /** `name` is the card's field. The switch moves at once, and moves back if the request fails. */
 export function PaymentSwitchRow({ card, name, icon }) {
   const { t } = useTranslation('card');
-  const getErrorText = useErrorText();
+  const showErrorToast = useErrorToast();
   const isOnline = useIsOnline();
   const update = useUpdateCardSwitches();
   const isOn = update.isPending ? update.variables[name] : card[name];
@@ -19,7 +19,7 @@ export function PaymentSwitchRow({ card, name, icon }) {
     try {
       await update.mutateAsync({ [name]: isEnabled });
     } catch (error) {
-      showToast({ kind: 'warning', title: t('switches.failed'), description: getErrorText(error) });
+      showErrorToast(t('common:states.notSaved'), error);
     }
   }
 

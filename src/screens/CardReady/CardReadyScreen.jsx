@@ -4,13 +4,13 @@ import { ActivityIndicator, View } from 'react-native';
 
 import { Badge, Button, Screen } from '../../components';
 import { useTheme } from '../../context/ThemeContext';
+import { SupportButton } from '../../features/identityCheck/SupportButton';
 import { useSession } from '../../features/session/SessionContext';
 import { AddToWalletButton } from '../../features/wallet/AddToWalletButton';
 import { useWalletProvisioning } from '../../features/wallet/useWalletProvisioning';
 import { useErrorText } from '../../hooks/useErrorText';
 import { useAccount } from '../../services/account';
 import { useIssueCard } from '../../services/cardIssuing';
-import { SupportButton } from '../Verification/CheckParts';
 import { CardPresentation } from './CardPresentation';
 
 const BENEFITS = ['free', 'cashback', 'data'];

@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AmountDisplay, AmountKeypad, AmountPresets, Text } from '../../components';
-import { AvailableBalance, QuoteStatus } from '../../features/payment/QuoteStatus';
+import { AvailableBalance } from '../../features/payment/AvailableBalance';
+import { QuoteStatus } from '../../features/payment/QuoteStatus';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { isLimitProblem, LimitProblem } from './LimitProblem';

@@ -1,26 +1,22 @@
 import Heart from 'lucide-react-native/icons/heart';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton, showToast } from '../../components';
+import { IconButton } from '../../components';
 import { useTheme } from '../../context/ThemeContext';
-import { useErrorText } from '../../hooks/useErrorText';
+import { useErrorToast } from '../../hooks/useErrorToast';
 import { useSavedPartnerIds, useSetPartnerSaved } from '../../services/partners';
 import { playKeyHaptic } from '../../utils/haptics';
 
 export function SaveButton({ partnerId }) {
   const { t } = useTranslation('partners');
   const { colors } = useTheme();
-  const getErrorText = useErrorText();
+  const showErrorToast = useErrorToast();
   const isSaved = Boolean(useSavedPartnerIds().data?.includes(partnerId));
   const { mutate: setIsSaved } = useSetPartnerSaved(partnerId);
 
-  function showError(error) {
-    showToast({ kind: 'warning', title: t('saveFailed'), description: getErrorText(error) });
-  }
-
   function toggleSaved() {
     playKeyHaptic();
-    setIsSaved(!isSaved, { onError: showError });
+    setIsSaved(!isSaved, { onError: (error) => showErrorToast(t('saveFailed'), error) });
   }
 
   return (

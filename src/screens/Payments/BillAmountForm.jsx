@@ -12,7 +12,8 @@ import {
   Screen,
   Text,
 } from '../../components';
-import { AvailableBalance, QuoteStatus } from '../../features/payment/QuoteStatus';
+import { AvailableBalance } from '../../features/payment/AvailableBalance';
+import { QuoteStatus } from '../../features/payment/QuoteStatus';
 import { useQuote } from '../../features/payment/useQuote';
 import { useAmountEntry } from '../../hooks/useAmountEntry';
 import { useFormat } from '../../hooks/useFormat';

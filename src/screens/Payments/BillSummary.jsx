@@ -11,7 +11,7 @@ export function BillSummary({ biller, bill }) {
   const { t, i18n } = useTranslation('payments');
   const payees = usePayees().data;
   const savePayee = useSavePayee();
-  const [isSaving, setIsSaving] = useState(false);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
   const description = biller.description[i18n.language];
   const payee = payees?.find(
     (saved) => saved.biller.id === biller.id && saved.subscriber_no === bill.subscriber_no,
@@ -39,19 +39,19 @@ export function BillSummary({ biller, bill }) {
               <TextButton
                 label={t('save')}
                 aria-label={t('saveTitle')}
-                onPress={() => setIsSaving(true)}
+                onPress={() => setIsSheetVisible(true)}
               />
             )
           }
         />
       </RowGroup>
       <NicknameSheet
-        isVisible={isSaving}
+        isVisible={isSheetVisible}
         title={t('saveTitle')}
         initialNickname={bill.subscriber_no ? description : biller.name}
         hint={biller.supports_autopay ? t('saveHint') : undefined}
         onSave={saveBill}
-        onClose={() => setIsSaving(false)}
+        onClose={() => setIsSheetVisible(false)}
       />
     </>
   );

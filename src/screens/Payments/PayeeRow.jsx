@@ -3,9 +3,14 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, IconTile, ListRow } from '../../components';
 import { getBillerStyle } from '../../constants/categories';
+import {
+  describePayee,
+  isMobilePayee,
+  openPayee,
+  openPayeeBill,
+} from '../../features/payees/payees';
 import { useFormat } from '../../hooks/useFormat';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { formatPhoneNumber } from '../../utils/phone';
 import { useAmountDueText } from './useAmountDueText';
 
 export function PayeeRow({ payee }) {
@@ -14,28 +19,21 @@ export function PayeeRow({ payee }) {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const { dueMinor, dueText } = useAmountDueText(payee);
-  const isMobile = payee.category === 'mobile';
 
   const autopayText =
     payee.autopay &&
-    t(isMobile ? 'monthlyTopUp' : 'autopay', {
+    t(isMobilePayee(payee) ? 'monthlyTopUp' : 'autopay', {
       day: payee.autopay_day,
       amount: formatMoney(payee.autopay_max_minor, { isCompact: true }),
     });
-  const fallbackText = isMobile ? formatPhoneNumber(payee.subscriber_no) : payee.biller.name;
   const needsPayment =
     dueMinor > 0 && (!payee.autopay || payee.last_autopay?.status === 'not_paid');
-  const openForm = () =>
-    navigation.navigate('BillerForm', {
-      billerId: payee.biller.id,
-      subscriberNo: payee.subscriber_no,
-    });
 
   return (
     <ListRow
       leading={<IconTile {...getBillerStyle(payee.biller)} />}
       title={payee.nickname}
-      subtitle={needsPayment ? dueText : autopayText || dueText || fallbackText}
+      subtitle={needsPayment ? dueText : autopayText || dueText || describePayee(payee)}
       action={
         needsPayment && (
           <Button
@@ -44,13 +42,11 @@ export function PayeeRow({ payee }) {
             variant="soft"
             isSmall
             isDisabled={!isOnline}
-            onPress={openForm}
+            onPress={() => openPayeeBill(navigation, payee)}
           />
         )
       }
-      onPress={() =>
-        navigation.navigate(isMobile ? 'MobileNumber' : 'Payee', { payeeId: payee.id })
-      }
+      onPress={() => openPayee(navigation, payee)}
     />
   );
 }

@@ -17,6 +17,7 @@ import { getBillerStyle } from '../../constants/categories';
 import { AutopayPanel } from '../../features/payees/AutopayPanel';
 import { PastPayments } from '../../features/payees/PastPayments';
 import { PayeeActions } from '../../features/payees/PayeeActions';
+import { openPayeeBill } from '../../features/payees/payees';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePayee } from '../../services/payees';
 import { useAmountDueText } from './useAmountDueText';
@@ -70,16 +71,17 @@ export function PayeeScreen({ navigation, route }) {
     );
   }
 
-  const openForm = () =>
-    navigation.navigate('BillerForm', {
-      billerId: payee.biller.id,
-      subscriberNo: payee.subscriber_no,
-    });
   return (
     <Screen
       header={<ScreenHeader />}
       onRefresh={query.refetch}
-      footer={<Button label={t('payNow')} isDisabled={!isOnline} onPress={openForm} />}
+      footer={
+        <Button
+          label={t('payNow')}
+          isDisabled={!isOnline}
+          onPress={() => openPayeeBill(navigation, payee)}
+        />
+      }
     >
       <PayeeHeading payee={payee} />
       {payee.biller.supports_autopay && <AutopayPanel payee={payee} />}

@@ -3,12 +3,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ErrorNotice, RowGroup, SectionHeader, SkeletonRows, TextButton } from '../../components';
+import { isMobilePayee } from '../../features/payees/payees';
 import { PayeeRow } from './PayeeRow';
 
 // Each row asks its biller for the amount due, so the rest load only on request.
 const COLLAPSED_COUNT = 3;
-
-const isMobile = (payee) => payee.category === 'mobile';
 
 export function SavedPayees({ query }) {
   const { t } = useTranslation('payments');
@@ -26,7 +25,9 @@ export function SavedPayees({ query }) {
     );
   if (query.data.length === 0) return null;
 
-  const payees = [...query.data].sort((first, second) => isMobile(first) - isMobile(second));
+  const payees = [...query.data].sort(
+    (first, second) => isMobilePayee(first) - isMobilePayee(second),
+  );
   const shownPayees = isExpanded ? payees : payees.slice(0, COLLAPSED_COUNT);
   const hiddenCount = payees.length - shownPayees.length;
   return (

@@ -1,14 +1,14 @@
 import UserRoundSearch from 'lucide-react-native/icons/user-round-search';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow, showToast, SwitchRow } from '../../components';
-import { useErrorText } from '../../hooks/useErrorText';
+import { ListRow, SwitchRow } from '../../components';
+import { useErrorToast } from '../../hooks/useErrorToast';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useProfile, useSetFindable } from '../../services/profile';
 
 export function FindableRow() {
   const { t } = useTranslation('profile');
-  const getErrorText = useErrorText();
+  const showErrorToast = useErrorToast();
   const isOnline = useIsOnline();
   const profile = useProfile();
   const setFindable = useSetFindable();
@@ -31,8 +31,7 @@ export function FindableRow() {
   function changeFindable(findable) {
     if (setFindable.isPending) return;
     setFindable.mutate(findable, {
-      onError: (error) =>
-        showToast({ kind: 'warning', title: t('notSaved'), description: getErrorText(error) }),
+      onError: (error) => showErrorToast(t('common:states.notSaved'), error),
     });
   }
 

@@ -1,5 +1,4 @@
 import Constants from 'expo-constants';
-import { openURL } from 'expo-linking';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import FileText from 'lucide-react-native/icons/file-text';
@@ -11,8 +10,8 @@ import { GroupLabel, Icon, ListRow, RowGroup, Screen, TabHeader, Text } from '..
 import { BiometricToggleRow } from '../../features/biometrics/BiometricToggleRow';
 import { FreezeCardRow } from '../../features/card/FreezeCardRow';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { getApiUrl } from '../../services/api';
 import { useProfile } from '../../services/profile';
+import { openTerms } from '../../services/terms';
 import { FindableRow } from './FindableRow';
 import { HolderPanel } from './HolderPanel';
 import { LanguageRow } from './LanguageRow';
@@ -56,7 +55,7 @@ export function ProfileScreen({ navigation }) {
           title={t('terms')}
           trailing={<Icon icon={ExternalLink} tone="muted" size={18} />}
           isDisabled={!isOnline}
-          onPress={() => openURL(`${getApiUrl()}/terms?language=${i18n.language}`)}
+          onPress={() => openTerms(i18n.language)}
         />
       </RowGroup>
 

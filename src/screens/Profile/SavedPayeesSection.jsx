@@ -15,25 +15,23 @@ import {
 } from '../../components';
 import { getBillerStyle } from '../../constants/categories';
 import { DeletePayeeSheet } from '../../features/payees/DeletePayeeSheet';
+import { describePayee, openPayee } from '../../features/payees/payees';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePayees } from '../../services/payees';
-import { formatPhoneNumber } from '../../utils/phone';
 
-function PayeeRow({ payee, onDelete }) {
+function DeletablePayeeRow({ payee, onDelete }) {
   const { t } = useTranslation('profile');
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const { icon, tone } = getBillerStyle(payee.biller);
-  const isMobile = payee.category === 'mobile';
+
   return (
     <ListRow
       icon={icon}
       iconTone={tone}
       title={payee.nickname}
-      subtitle={isMobile ? formatPhoneNumber(payee.subscriber_no) : payee.biller.name}
-      onPress={() =>
-        navigation.navigate(isMobile ? 'MobileNumber' : 'Payee', { payeeId: payee.id })
-      }
+      subtitle={describePayee(payee)}
+      onPress={() => openPayee(navigation, payee)}
       action={
         <View className="-mr-2">
           <IconButton
@@ -72,7 +70,7 @@ export function SavedPayeesSection() {
               />
             )}
             {payees.map((payee) => (
-              <PayeeRow
+              <DeletablePayeeRow
                 key={payee.id}
                 payee={payee}
                 onDelete={() => setDeletion({ payee, isVisible: true })}

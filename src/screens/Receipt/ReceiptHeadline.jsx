@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { StatusMark, Text } from '../../components';
-import { EarningBadge } from '../../features/payment/QuoteStatus';
+import { EarningBadge } from '../../features/payment/EarningBadge';
 import { isAmountVoid, STATUS_TONES } from '../../features/transactions/statuses';
 import { TransactionIcon } from '../../features/transactions/TransactionIcon';
 import { formatDestination } from '../../features/transactions/useReceiptRows';

@@ -5,10 +5,12 @@ import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { useTranslation } from 'react-i18next';
 
 import { Button, QueryView, StepScreen } from '../../components';
+import { AttemptsLeft } from '../../features/identityCheck/AttemptsLeft';
+import { Outcome } from '../../features/identityCheck/Outcome';
+import { PhotoTips } from '../../features/identityCheck/PhotoTips';
+import { SupportButton } from '../../features/identityCheck/SupportButton';
+import { WaitingIndicator } from '../../features/identityCheck/WaitingIndicator';
 import { useRecovery } from '../../services/recovery';
-import { AttemptsLeft, SupportButton, WaitingIndicator } from '../Verification/CheckParts';
-import { Outcome } from '../Verification/Outcome';
-import { PhotoTips } from '../Verification/PhotoTips';
 
 const STATE_MARKS = {
   none: { icon: ScanFace, tone: 'info' },

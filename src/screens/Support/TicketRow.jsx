@@ -11,7 +11,7 @@ export function TicketRow({ ticket, onPress }) {
   const { t } = useTranslation('support');
   const { formatTime, formatRelativeDay } = useFormat();
   const { icon, iconTone, textTone } = TICKET_STYLES[ticket.status];
-  const formatMoment = isToday(ticket.last_message_at) ? formatTime : formatRelativeDay;
+  const formatTimestamp = isToday(ticket.last_message_at) ? formatTime : formatRelativeDay;
 
   return (
     <Pressable
@@ -33,7 +33,7 @@ export function TicketRow({ ticket, onPress }) {
           <Text variant="small" weight="medium" tone={textTone}>
             {t(`statuses.${ticket.status}`)}
           </Text>
-          {` · ${formatMoment(ticket.last_message_at)}`}
+          {` · ${formatTimestamp(ticket.last_message_at)}`}
         </Text>
       </View>
       <UnreadBadge count={ticket.unread_count} />

@@ -1,14 +1,13 @@
-import { useIsFocused } from '@react-navigation/native';
-import { use, useEffect } from 'react';
+import { useEffect } from 'react';
 
-import { CoverContext } from '../../context/CoverContext';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
 import { useMarkTicketRead } from '../../services/support';
 
 /** Marks the replies of `ticket` as read while they are on screen. */
 export function useReadMark(ticket) {
   const { mutate: markTicketRead } = useMarkTicketRead();
-  const isVisible = useIsFocused() && !use(CoverContext);
+  const isVisible = useIsScreenVisible();
   const isOnline = useIsOnline();
   const ticketId = ticket?.id;
   const newestId = ticket?.unread_count ? ticket.messages.at(-1).id : undefined;

@@ -17,7 +17,7 @@ import {
   SkeletonRows,
   TextButton,
 } from '../../components';
-import { PaymentProblem } from '../../features/payment/QuoteStatus';
+import { PaymentProblem } from '../../features/payment/PaymentProblem';
 import { BankCardRow } from '../../features/savedCards/BankCardRow';
 import { useErrorText } from '../../hooks/useErrorText';
 import { useFormat } from '../../hooks/useFormat';

@@ -1,28 +1,26 @@
-import { useIsFocused } from '@react-navigation/native';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import Landmark from 'lucide-react-native/icons/landmark';
-import { use, useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { EmptyState, ErrorNotice, QueryView, Screen, Skeleton, TextButton } from '../../components';
 import { useAdapters } from '../../context/AdaptersContext';
-import { CoverContext } from '../../context/CoverContext';
 import { useShowReceipt } from '../../features/payment/useShowReceipt';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { useCancelTopup, useTopup } from '../../services/topups';
+import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
+import { useCancelTopUp, useTopUp } from '../../services/topups';
 
 /** A pending top-up's 3-D Secure check. The result comes from the server, never from the page. */
 export function ChallengeScreen({ route }) {
   const { t } = useTranslation('topUp');
   const { transactionId } = route.params;
-  const isCovered = use(CoverContext);
-  const topup = useTopup(transactionId, useIsFocused() && !isCovered);
-  const cancelTopup = useCancelTopup(transactionId);
+  const query = useTopUp(transactionId, useIsScreenVisible());
+  const cancelTopUp = useCancelTopUp(transactionId);
   const isOnline = useIsOnline();
   const showReceipt = useShowReceipt();
 
-  const transaction = topup.data?.transaction;
+  const transaction = query.data?.transaction;
   const isFinished = Boolean(transaction) && transaction.status !== 'pending';
   const handleFinish = useEffectEvent(() => showReceipt(transaction));
   useEffect(() => {
@@ -31,23 +29,23 @@ export function ChallengeScreen({ route }) {
 
   const footer = (
     <>
-      <ErrorNotice error={cancelTopup.error} />
+      <ErrorNotice error={cancelTopUp.error} />
       <TextButton
         label={t('challenge.cancel')}
         tone="danger"
         variant="body"
-        isDisabled={cancelTopup.isPending || !isOnline}
-        onPress={cancelTopup.mutate}
+        isDisabled={cancelTopUp.isPending || !isOnline}
+        onPress={cancelTopUp.mutate}
       />
     </>
   );
   return (
     <Screen title={t('challenge.title')} isScrollable={false} footer={footer}>
       <View className="flex-1 px-4">
-        <QueryView query={topup} skeleton={<Skeleton height="100%" />}>
+        <QueryView query={query} skeleton={<Skeleton height="100%" />}>
           {({ challenge_url: url }) =>
             url ? (
-              <BankPage url={url} onLoad={topup.refetch} />
+              <BankPage url={url} onLoad={query.refetch} />
             ) : (
               <EmptyState
                 icon={Landmark}

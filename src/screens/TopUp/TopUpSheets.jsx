@@ -6,7 +6,7 @@ import { IconTile } from '../../components';
 import { PaymentSheet } from '../../features/payment/PaymentSheet';
 import { useShowReceipt } from '../../features/payment/useShowReceipt';
 import { useFormat } from '../../hooks/useFormat';
-import { createTopup } from '../../services/topups';
+import { createTopUp } from '../../services/topups';
 import { CURRENCY_CODE } from '../../utils/money';
 import { NewCardSheet } from './NewCardSheet';
 import { SourceSheet } from './SourceSheet';
@@ -56,7 +56,7 @@ function ConfirmSheet({ topUp }) {
       identity={['topup_card', source.id ?? source.masked_pan]}
       amountMinor={amountMinor}
       sendPayment={({ idempotency_key }) =>
-        createTopup({ idempotency_key, amount_minor: amountMinor, ...source.requestFields })
+        createTopUp({ idempotency_key, amount_minor: amountMinor, ...source.requestFields })
       }
       onSubmitted={showOutcome}
       onError={(error) => SOURCE_ERROR_CODES.includes(error.code) && topUp.rejectSource(error)}

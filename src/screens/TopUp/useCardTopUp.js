@@ -3,17 +3,17 @@ import { useState } from 'react';
 import { useAmountEntry } from '../../hooks/useAmountEntry';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useSavedCards } from '../../services/savedCards';
-import { useTopupOptions } from '../../services/topups';
+import { useTopUpOptions } from '../../services/topups';
 
 // A source is `{ id, label, masked_pan, requestFields }`. A typed card has no `id`. Its number and
 // CVV are in `requestFields`, which lives only in this state.
 
 export const buildSavedSource = (card) => ({ ...card, requestFields: { saved_card_id: card.id } });
 
-function findDefaultCard(savedCards, options, repeatedTopup) {
+function findDefaultCard(savedCards, options, repeatedTopUp) {
   const findCard = (id) => savedCards.find((card) => card.id === id);
   // A repeat never falls back to another card than the one that its receipt names.
-  if (repeatedTopup) return findCard(repeatedTopup.saved_card_id);
+  if (repeatedTopUp) return findCard(repeatedTopUp.saved_card_id);
   return findCard(options?.last_saved_card_id) ?? savedCards[0];
 }
 
@@ -29,18 +29,18 @@ function findAmountProblem(amountMinor, options) {
 }
 
 /** The state of a top-up from a card: its source, its amount and the open sheet. */
-export function useCardTopUp(repeatedTopup) {
+export function useCardTopUp(repeatedTopUp) {
   const isOnline = useIsOnline();
-  const optionsQuery = useTopupOptions();
+  const optionsQuery = useTopUpOptions();
   const savedCardsQuery = useSavedCards('topup');
-  const entry = useAmountEntry(repeatedTopup?.amount_minor);
+  const entry = useAmountEntry(repeatedTopUp?.amount_minor);
   const [selectedSource, setSelectedSource] = useState(null);
   const [sourceError, setSourceError] = useState(null);
   const [sheet, setSheet] = useState(null);
 
   const savedCards = savedCardsQuery.data ?? [];
   const options = savedCardsQuery.data && optionsQuery.data;
-  const defaultCard = findDefaultCard(savedCards, options, repeatedTopup);
+  const defaultCard = findDefaultCard(savedCards, options, repeatedTopUp);
   const source = selectedSource ?? (defaultCard && buildSavedSource(defaultCard));
   const amountProblem = options && findAmountProblem(entry.amountMinor, options);
 

@@ -11,7 +11,8 @@ import {
   Screen,
   TextButton,
 } from '../../components';
-import { AvailableBalance, PaymentProblem } from '../../features/payment/QuoteStatus';
+import { AvailableBalance } from '../../features/payment/AvailableBalance';
+import { PaymentProblem } from '../../features/payment/PaymentProblem';
 import { useQuote } from '../../features/payment/useQuote';
 import { BankCardRow } from '../../features/savedCards/BankCardRow';
 import { useFormat } from '../../hooks/useFormat';

@@ -1,42 +1,13 @@
-import { FormikProvider, useFormik } from 'formik';
-import { useState } from 'react';
+import { FormikProvider } from 'formik';
 import { useTranslation } from 'react-i18next';
-import { object } from 'yup';
 
 import { ErrorNotice, GroupLabel, QueryView, RowGroup, SkeletonRows } from '../../components';
 import { BankCardRow } from '../../features/savedCards/BankCardRow';
 import { CardNumberField, SaveCardFields } from '../../features/savedCards/CardFields';
-import { cardNumberRule, EMPTY_CARD_FORM } from '../../features/savedCards/cardForm';
 import { useFormat } from '../../hooks/useFormat';
 import { useSavedCards } from '../../services/savedCards';
-import { lookUpCardholder, useTransferLimit } from '../../services/transfers';
-import { buildSavedCardDestination, buildTypedCardDestination } from './destinations';
-
-const validationSchema = object({ number: cardNumberRule });
-const FIELD_MESSAGE_BY_ERROR_CODE = {
-  self_transfer: 'card.ownCard',
-  recipient_not_found: 'card.inactiveCard',
-};
-
-/** On submission, asks whether the card is a Zumrud card. */
-export function useCardForm(onSelect) {
-  const [failedLookup, setFailedLookup] = useState(null);
-  const form = useFormik({
-    initialValues: EMPTY_CARD_FORM,
-    validationSchema,
-    async onSubmit(values) {
-      setFailedLookup(null);
-      try {
-        const cardholder = await lookUpCardholder(values.number);
-        onSelect(buildTypedCardDestination(values, cardholder.masked_name));
-      } catch (error) {
-        setFailedLookup({ number: values.number, error });
-      }
-    },
-  });
-  const lookupError = failedLookup?.number === form.values.number ? failedLookup.error : null;
-  return { ...form, lookupError, isRefused: lookupError?.code in FIELD_MESSAGE_BY_ERROR_CODE };
-}
+import { useTransferLimit } from '../../services/transfers';
+import { buildSavedCardDestination } from './destinations';
 
 export function CardMode({ form, onSelect }) {
   const { t } = useTranslation('transfer');
@@ -56,7 +27,7 @@ export function CardMode({ form, onSelect }) {
         autoComplete="off"
         returnKeyType="done"
         onSubmitEditing={form.submitForm}
-        {...(form.isRefused && { error: t(FIELD_MESSAGE_BY_ERROR_CODE[form.lookupError.code]) })}
+        {...(form.isRefused && { error: t(form.refusalKey) })}
       />
       {!form.isRefused && <ErrorNotice error={form.lookupError} />}
       <SaveCardFields description={t('card.saveDescription')} />

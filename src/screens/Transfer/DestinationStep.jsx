@@ -4,9 +4,11 @@ import { View } from 'react-native';
 
 import { Button, ErrorNotice, Screen, ScreenHeader, SegmentedControl } from '../../components';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { CardMode, useCardForm } from './CardMode';
+import { CardMode } from './CardMode';
 import { NameMode } from './NameMode';
-import { PhoneMode, usePhoneForm } from './PhoneMode';
+import { PhoneMode } from './PhoneMode';
+import { useCardForm } from './useCardForm';
+import { usePhoneForm } from './usePhoneForm';
 
 const MODES = ['phone', 'name', 'card'];
 

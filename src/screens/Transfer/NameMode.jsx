@@ -8,11 +8,11 @@ import { useRecipientSearch } from '../../services/transfers';
 import { RecipientList } from './RecipientRow';
 
 const MIN_NAME_LENGTH = 3;
-const TYPING_PAUSE_MS = 350;
+const DEBOUNCE_MS = 350;
 
 export function NameMode({ name, onChangeName, onSelect, onUsePhone }) {
   const { t } = useTranslation('transfer');
-  const searchedName = useDebouncedValue(name.normalize().trim(), TYPING_PAUSE_MS);
+  const searchedName = useDebouncedValue(name.normalize().trim(), DEBOUNCE_MS);
   const isLongEnough = [...searchedName].length >= MIN_NAME_LENGTH;
   return (
     <>

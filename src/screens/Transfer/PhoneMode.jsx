@@ -16,29 +16,9 @@ import {
 } from '../../components';
 import { ContactPickerSheet } from '../../features/contacts/ContactPickerSheet';
 import { useErrorText } from '../../hooks/useErrorText';
-import { useRecentRecipients, useRecipientByPhone } from '../../services/transfers';
-import { formatPhoneInput, formatPhoneNumber, normalizePhoneNumber } from '../../utils/phone';
-import { buildUserDestination } from './destinations';
+import { useRecentRecipients } from '../../services/transfers';
+import { formatPhoneInput } from '../../utils/phone';
 import { RecipientList, RecipientRow } from './RecipientRow';
-
-/** Looks the number up as soon as it is complete. */
-export function usePhoneForm(onSelect) {
-  const [{ text, isSubmitted }, setInput] = useState({ text: '', isSubmitted: false });
-  const phone = normalizePhoneNumber(text);
-  const lookup = useRecipientByPhone(phone);
-  const destination = lookup.data && buildUserDestination(lookup.data, formatPhoneNumber(phone));
-  return {
-    text,
-    isSubmitted,
-    lookup,
-    destination,
-    isComplete: phone !== null,
-    isSubmitting: lookup.isLoading,
-    isRefused: lookup.isError,
-    setText: (nextText) => setInput({ text: nextText, isSubmitted: false }),
-    submitForm: () => (destination ? onSelect(destination) : setInput({ text, isSubmitted: true })),
-  };
-}
 
 export function PhoneMode({ form, onSelect, onPayCard }) {
   const { t } = useTranslation('transfer');

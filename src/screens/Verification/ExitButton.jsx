@@ -12,7 +12,7 @@ export function ExitButton() {
   const { t } = useTranslation('kyc');
   const { secureStore } = useAdapters();
   const { status, signOut } = useSession();
-  const [isAsking, setIsAsking] = useState(false);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
   const exit = useMutation({
     mutationFn: () => signOut(),
     onSuccess: () => deleteDetailsDraft(secureStore),
@@ -21,9 +21,9 @@ export function ExitButton() {
   if (status !== 'onboarding') return <BackButton />;
   return (
     <>
-      <BackButton onPress={() => setIsAsking(true)} />
+      <BackButton onPress={() => setIsSheetVisible(true)} />
       <QuestionSheet
-        isVisible={isAsking}
+        isVisible={isSheetVisible}
         title={t('exit.title')}
         description={t('exit.description')}
         confirmLabel={t('exit.confirm')}
@@ -31,7 +31,7 @@ export function ExitButton() {
         isLoading={exit.isPending}
         error={exit.error}
         onConfirm={exit.mutate}
-        onClose={() => setIsAsking(false)}
+        onClose={() => setIsSheetVisible(false)}
       />
     </>
   );

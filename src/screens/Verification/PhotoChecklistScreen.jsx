@@ -3,9 +3,9 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, ErrorNotice, Notice, RowGroup, StepScreen, TextButton } from '../../components';
+import { PhotoTips } from '../../features/identityCheck/PhotoTips';
 import { useSubmitVerification, useVerification } from '../../services/kyc';
 import { PhotoRow } from './PhotoRow';
-import { PhotoTips } from './PhotoTips';
 import { useOnboardingStep } from './useOnboardingStep';
 
 export function PhotoChecklistScreen({ navigation }) {

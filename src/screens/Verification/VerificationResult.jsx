@@ -8,10 +8,12 @@ import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Notice, RowGroup, StepScreen } from '../../components';
+import { AttemptsLeft } from '../../features/identityCheck/AttemptsLeft';
+import { Outcome } from '../../features/identityCheck/Outcome';
+import { SupportButton } from '../../features/identityCheck/SupportButton';
+import { WaitingIndicator } from '../../features/identityCheck/WaitingIndicator';
 import { useSession } from '../../features/session/SessionContext';
-import { AttemptsLeft, SupportButton, WaitingIndicator } from './CheckParts';
 import { ExitButton } from './ExitButton';
-import { Outcome } from './Outcome';
 import { PhotoRow } from './PhotoRow';
 import { useOnboardingStep } from './useOnboardingStep';
 

@@ -1,8 +1,8 @@
 import { FormikProvider, useFormik } from 'formik';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ErrorNotice, FormTextField, QuestionSheet, Sheet } from '../../components';
-import { useDeleteSavedCard, useRenameSavedCard } from '../../services/savedCards';
+import { Button, ErrorNotice, FormTextField, Sheet } from '../../components';
+import { useRenameSavedCard } from '../../services/savedCards';
 import { MAX_LABEL_LENGTH } from './cardForm';
 
 export function RenameCardSheet({ card, isVisible, onClose }) {
@@ -38,24 +38,5 @@ export function RenameCardSheet({ card, isVisible, onClose }) {
         <ErrorNotice error={renameCard.error} />
       </Sheet>
     </FormikProvider>
-  );
-}
-
-export function DeleteCardSheet({ card, isVisible, onClose }) {
-  const { t } = useTranslation('topUp');
-  const deleteCard = useDeleteSavedCard();
-  return (
-    <QuestionSheet
-      isVisible={isVisible}
-      onClose={onClose}
-      onHidden={deleteCard.reset}
-      title={t('saved.deleteQuestion', { card: card?.masked_pan })}
-      description={t('saved.deleteDescription')}
-      confirmLabel={t('common:actions.delete')}
-      isDestructive
-      isLoading={deleteCard.isPending}
-      error={deleteCard.error}
-      onConfirm={() => deleteCard.mutate(card.id, { onSuccess: onClose })}
-    />
   );
 }

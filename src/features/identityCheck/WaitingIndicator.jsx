@@ -1,31 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
-import { Button, Text } from '../../components';
+import { Text } from '../../components';
 import { useTheme } from '../../context/ThemeContext';
 import { useIsOnline } from '../../hooks/useIsOnline';
-
-export function SupportButton({ variant = 'secondary' }) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  return (
-    <Button
-      label={t('actions.contactSupport')}
-      variant={variant}
-      onPress={() => navigation.navigate('Support')}
-    />
-  );
-}
-
-export function AttemptsLeft({ count }) {
-  const { t } = useTranslation('kyc');
-  return (
-    <Text variant="small" tone="muted" className="text-center">
-      {t('attemptsLeft', { count })}
-    </Text>
-  );
-}
 
 export function WaitingIndicator() {
   const { t } = useTranslation('kyc');
