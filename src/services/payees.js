@@ -26,19 +26,20 @@ export function usePayee(payeeId) {
   });
 }
 
-/** Applies the result to the cached list at once, then refreshes everything about payees. */
-function usePayeeMutation(mutationFn, updatePayees = upsertPayee) {
+/** Returns a function that applies a result to the cached list, then refreshes all payee data. */
+function usePayeeCacheUpdate(updatePayees = upsertPayee) {
   const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn,
-    onSuccess(result, variables) {
-      queryClient.setQueryData(
-        LIST_KEY,
-        (payees) => payees && updatePayees(payees, result, variables),
-      );
-      queryClient.invalidateQueries({ queryKey: ['payees'] });
-    },
-  });
+  return function updatePayeeCache(result, variables) {
+    queryClient.setQueryData(
+      LIST_KEY,
+      (payees) => payees && updatePayees(payees, result, variables),
+    );
+    queryClient.invalidateQueries({ queryKey: ['payees'] });
+  };
+}
+
+function usePayeeMutation(mutationFn, updatePayees) {
+  return useMutation({ mutationFn, onSuccess: usePayeeCacheUpdate(updatePayees) });
 }
 
 function upsertPayee(payees, changedPayee) {
@@ -66,11 +67,13 @@ export function useDeletePayee() {
   );
 }
 
-/** Takes `{ payeeId, day, max_minor, approval }`. It also resumes a paused autopay. */
+/** Also resumes a paused autopay. Not a mutation, whose variables would keep the passcode. */
 export function useSetAutopay() {
-  return usePayeeMutation(({ payeeId, ...body }) =>
-    readData(api.PUT('/payees/{payee_id}/autopay', { params: buildParams(payeeId), body })),
-  );
+  const updatePayeeCache = usePayeeCacheUpdate();
+  return async function setAutopay({ payeeId, ...body }) {
+    const params = buildParams(payeeId);
+    updatePayeeCache(await readData(api.PUT('/payees/{payee_id}/autopay', { params, body })));
+  };
 }
 
 export function usePauseAutopay() {

@@ -28,7 +28,9 @@ export function toBakuDate(value) {
 
 /** Formats `value` in Baku time with a date-fns `pattern`. */
 export function formatDate(value, pattern, language = 'en') {
-  return format(toBakuDate(value), pattern, { locale: LOCALES[language] });
+  const text = format(toBakuDate(value), pattern, { locale: LOCALES[language] });
+  // date-fns capitalises Azerbaijani month names, which are common nouns.
+  return language === 'az' ? text.replace(/İ/g, 'i').toLowerCase() : text;
 }
 
 export const getDayKey = (value) => formatDate(value, 'yyyy-MM-dd');

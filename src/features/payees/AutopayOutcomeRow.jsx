@@ -16,7 +16,7 @@ const STATUS_STYLES = {
 };
 
 export function AutopayOutcomeRow({ run }) {
-  const { t } = useTranslation('mobile');
+  const { t } = useTranslation('payees');
   const { formatMoney, formatDay } = useFormat();
   const getErrorText = useErrorText();
   const navigation = useNavigation();

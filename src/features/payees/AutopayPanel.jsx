@@ -13,7 +13,7 @@ import { AutopaySheet } from './AutopaySheet';
 
 /** The schedule of a utility bill or a saved mobile number: its switch, next date and outcome. */
 export function AutopayPanel({ payee, suggestedAmountMinor, isInitiallyEditing = false }) {
-  const { t } = useTranslation('mobile');
+  const { t } = useTranslation('payees');
   const { formatMoney, formatDay, formatTime } = useFormat();
   const isOnline = useIsOnline();
   const pauseAutopay = usePauseAutopay();

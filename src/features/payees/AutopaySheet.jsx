@@ -15,7 +15,7 @@ const getSuggestedDay = () => Math.min(Number(formatDate(Date.now(), 'd')), LAST
 
 /** Sets a bill's autopay or a monthly top-up. `kind` is 'bill' or 'mobile'. */
 export function AutopaySheet({ payee, kind, suggestedAmountMinor, isVisible, onClose }) {
-  const { t } = useTranslation('mobile');
+  const { t } = useTranslation('payees');
   const { formatMoney } = useFormat();
   const setAutopay = useSetAutopay();
   const initialAmountMinor = payee.autopay_max_minor ?? suggestedAmountMinor;
@@ -39,7 +39,7 @@ export function AutopaySheet({ payee, kind, suggestedAmountMinor, isVisible, onC
     });
 
   async function saveAutopay(approval) {
-    await setAutopay.mutateAsync({ payeeId: payee.id, day, max_minor: amountMinor, approval });
+    await setAutopay({ payeeId: payee.id, day, max_minor: amountMinor, approval });
     onClose();
   }
 

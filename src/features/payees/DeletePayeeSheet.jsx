@@ -4,7 +4,7 @@ import { QuestionSheet } from '../../components';
 import { useDeletePayee } from '../../services/payees';
 
 export function DeletePayeeSheet({ payee, isVisible, onClose, onDeleted = onClose }) {
-  const { t } = useTranslation('mobile');
+  const { t } = useTranslation('payees');
   const deletePayee = useDeletePayee();
   return (
     <QuestionSheet

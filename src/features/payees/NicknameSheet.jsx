@@ -33,7 +33,7 @@ export function NicknameSheet({ title, initialNickname = '', hint, onSave, ...sh
 }
 
 function NicknameFields({ form, hint, inputRef }) {
-  const { t } = useTranslation('mobile');
+  const { t } = useTranslation('payees');
   return (
     <>
       <FormTextField

@@ -15,7 +15,7 @@ function buildFilters({ category, biller, subscriber_no: subscriberNo }) {
 }
 
 export function PastPayments({ payee }) {
-  const { t } = useTranslation('mobile');
+  const { t } = useTranslation('payees');
   const navigation = useNavigation();
   const filters = buildFilters(payee);
   const query = useTransactions({ ...filters, limit: PREVIEW_ROW_COUNT });

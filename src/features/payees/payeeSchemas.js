@@ -5,10 +5,10 @@ import { parseAmount } from '../../utils/money';
 export const MAX_NICKNAME_LENGTH = 40;
 
 export const nicknameSchema = yup.object({
-  nickname: yup.string().trim().required('mobile:nickname.required'),
+  nickname: yup.string().trim().required('payees:nickname.required'),
 });
 
-/** The messages are keys of the mobile namespace, and take the biller's limits as parameters. */
+/** The messages are keys of the payees namespace, and take the biller's limits as parameters. */
 export function buildAutopaySchema(biller) {
   return yup.object({
     amountText: yup.string().test('amount', (text, { createError }) => {

@@ -10,6 +10,7 @@ import location from './location.json';
 import mobile from './mobile.json';
 import notifications from './notifications.json';
 import partners from './partners.json';
+import payees from './payees.json';
 import payments from './payments.json';
 import profile from './profile.json';
 import receipt from './receipt.json';
@@ -32,6 +33,7 @@ export const ru = {
   mobile,
   notifications,
   partners,
+  payees,
   payments,
   profile,
   receipt,

@@ -79,7 +79,7 @@ function BlockedState({ secondsLeft, navigation }) {
       footer={footer}
     >
       {Boolean(secondsLeft) && (
-        <Text role="timer" variant="display" isTabular className="mt-2 text-center">
+        <Text role="timer" variant="display" className="mt-2 text-center">
           {formatCountdown(secondsLeft)}
         </Text>
       )}

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
 
 import { Text } from '../../components';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { ProblemMessage } from '../../features/payment/ProblemMessage';
 import { useFormat } from '../../hooks/useFormat';
 
 // The fields of each refusal's details: its limit, and the nearest amount that it allows.
@@ -21,29 +20,18 @@ export function LimitProblem({ problem: { code, details }, onSelectAmount }) {
   const { limit, allowed } = DETAIL_NAMES_BY_CODE[code];
   const allowedMinor = details[allowed];
   const message = t(`limits.${code}`, { limit: formatMoney(details[limit], { isCompact: true }) });
-  useAnnouncement(message);
+  const action = allowedMinor > 0 && {
+    label: t('limits.useAmount', { amount: formatMoney(allowedMinor, { isCompact: true }) }),
+    onPress: () => onSelectAmount(allowedMinor),
+  };
 
   return (
-    <View className="items-center gap-2">
-      <Text role="alert" variant="small" weight="semibold" tone="danger" className="text-center">
-        {message}
-      </Text>
-      {allowedMinor > 0 ? (
-        <Pressable
-          role="button"
-          hitSlop={4}
-          onPress={() => onSelectAmount(allowedMinor)}
-          className="min-h-9 justify-center rounded-full bg-surface px-3.5 active:opacity-70"
-        >
-          <Text variant="small" weight="semibold" tone="accent">
-            {t('limits.useAmount', { amount: formatMoney(allowedMinor, { isCompact: true }) })}
-          </Text>
-        </Pressable>
-      ) : (
+    <ProblemMessage message={message} action={action}>
+      {!action && (
         <Text variant="small" tone="muted">
           {t('limits.resetsAtMidnight')}
         </Text>
       )}
-    </View>
+    </ProblemMessage>
   );
 }

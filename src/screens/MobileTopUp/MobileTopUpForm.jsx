@@ -8,18 +8,18 @@ import { useQuote } from '../../features/payment/useQuote';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { fetchPaymentQuote } from '../../services/billers';
 import { AmountSection } from './AmountSection';
+import { MobileTopUpSheet } from './MobileTopUpSheet';
 import { NumberField } from './NumberField';
 import { NumberStrip } from './NumberStrip';
 import { SaveNumberButton } from './SaveNumberButton';
-import { TopUpSheet } from './TopUpSheet';
-import { useRecipient } from './useRecipient';
+import { useMobileRecipient } from './useMobileRecipient';
 import { useTopUpAmount } from './useTopUpAmount';
 
 export function MobileTopUpForm({ numbers, operators, initialPhone, initialAmountMinor }) {
   const { t } = useTranslation('mobile');
   const isCompact = useIsCompact();
   const inputRef = useRef(null);
-  const recipient = useRecipient({ numbers, operators, initialPhone });
+  const recipient = useMobileRecipient({ numbers, operators, initialPhone });
   const { phone, number, operator } = recipient;
   const entry = useTopUpAmount({ phone, number, initialAmountMinor });
   const [openSheet, setOpenSheet] = useState(null);
@@ -86,7 +86,7 @@ export function MobileTopUpForm({ numbers, operators, initialPhone, initialAmoun
         onClose={closeSheet}
       />
       {request && (
-        <TopUpSheet
+        <MobileTopUpSheet
           isVisible={openSheet === 'confirm'}
           request={request}
           recipient={recipient}

@@ -32,7 +32,7 @@ export function UnsavedNumberForm({ topUp }) {
   );
 
   return (
-    <Screen title={t('autopay.mobile.title')} footer={footer}>
+    <Screen title={t('payees:autopay.mobile.title')} footer={footer}>
       <View className="items-center gap-1 py-2">
         <IconTile icon={CalendarSync} tone="accent" size={72} />
         <Text role="heading" variant="subtitle" className="mt-2 text-center">
@@ -45,7 +45,7 @@ export function UnsavedNumberForm({ topUp }) {
       <FormikProvider value={form}>
         <FormTextField
           name="nickname"
-          label={t('nickname.label')}
+          label={t('payees:nickname.label')}
           maxLength={MAX_NICKNAME_LENGTH}
           autoCapitalize="sentences"
           returnKeyType="next"

@@ -21,7 +21,7 @@ export function BillerFormScreen({ navigation, route }) {
     return (
       <Screen title={t('common:tabs.Payments')}>
         <QueryView query={query}>
-          {() => <EmptyState icon={Ban} title={t('mobile:errors.biller_inactive')} />}
+          {() => <EmptyState icon={Ban} title={t('payees:errors.biller_inactive')} />}
         </QueryView>
       </Screen>
     );

@@ -62,7 +62,7 @@ export function PayeeScreen({ navigation, route }) {
               <EmptyState
                 icon={BookmarkX}
                 title={t('deletedTitle')}
-                description={t('mobile:payee.deleteDescription')}
+                description={t('payees:payee.deleteDescription')}
               />
             )
           }

@@ -1,11 +1,10 @@
-import { useIsFocused } from '@react-navigation/native';
-import { use, useEffect } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, DetailList, Panel, QueryView, Screen, Skeleton, Text } from '../../components';
-import { CoverContext } from '../../context/CoverContext';
 import { useReceiptRows } from '../../features/transactions/useReceiptRows';
+import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
 import { useTransaction } from '../../services/transactions';
 import { playErrorHaptic, playSuccessHaptic } from '../../utils/haptics';
 import { ReceiptHeadline } from './ReceiptHeadline';
@@ -69,8 +68,7 @@ function Receipt({ transaction, isNew }) {
 export function ReceiptScreen({ navigation, route }) {
   const { t } = useTranslation('receipt');
   const { transactionId, isNew = false } = route.params;
-  const isCovered = use(CoverContext);
-  const query = useTransaction(transactionId, { isVisible: useIsFocused() && !isCovered });
+  const query = useTransaction(transactionId, { isVisible: useIsScreenVisible() });
 
   return (
     <Screen

@@ -11,7 +11,7 @@ import { formatPhoneNumber } from '../../utils/phone';
 // The user can correct these on the form, so they do not lead to the receipt.
 const RECIPIENT_REFUSALS = ['unknown_subscriber', 'wrong_operator'];
 
-export function TopUpSheet({ request, recipient, quote, onRecipientRefused, ...sheetProps }) {
+export function MobileTopUpSheet({ request, recipient, quote, onRecipientRefused, ...sheetProps }) {
   const { t } = useTranslation('mobile');
   const { formatMoney } = useFormat();
   const showReceipt = useShowReceipt();

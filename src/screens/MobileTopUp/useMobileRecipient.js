@@ -7,7 +7,7 @@ import { formatPhoneInput, normalizePhoneNumber } from '../../utils/phone';
  * The number to top up and its operator. `number` is what the server knows about `phone`. The
  * picked contact's name stays on the phone unless the user saves it as a nickname.
  */
-export function useRecipient({ numbers, operators, initialPhone }) {
+export function useMobileRecipient({ numbers, operators, initialPhone }) {
   const [phoneText, setPhoneText] = useState(() => formatPhoneInput(initialPhone));
   const [contact, setContact] = useState(null);
   const [operatorIdByPhone, setOperatorIdByPhone] = useState({});
