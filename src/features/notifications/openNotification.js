@@ -5,7 +5,6 @@ const buildTabAction = (screen) => CommonActions.navigate('Tabs', { screen }, { 
 // `navigate` would replace the params of an open screen, and with them a chat's unsent text.
 const ACTION_BUILDERS = {
   bonuses: () => buildTabAction('Bonuses'),
-  card: () => CommonActions.navigate('Card'),
   payee: (payeeId) => StackActions.push('Payee', { payeeId }),
   profile: () => buildTabAction('Profile'),
   ticket: (ticketId) => StackActions.push('SupportChat', { ticketId }),
