@@ -130,7 +130,7 @@ class Transaction(Model):
     counterparty_user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
     # The biller of a bill, or the operator of a mobile top-up.
     biller_id: Mapped[str | None]
-    # A `payments.BillerCategory` value, which selects the row's icon.
+    # A `billers.BillerCategory` value, which selects the row's icon.
     biller_category: Mapped[str | None]
     partner_id: Mapped[UUID | None]
     saved_card_id: Mapped[UUID | None]
