@@ -1,4 +1,4 @@
-const { fixedColors } = require('./src/constants/colors');
+const { fixedColors, themes } = require('./src/constants/colors');
 const permissionTexts = require('./assets/permissions/en.json').ios;
 
 module.exports = {
@@ -10,6 +10,8 @@ module.exports = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
+  // Android's date picker and text selection handles.
+  primaryColor: themes.light.accent,
   locales: {
     az: './assets/permissions/az.json',
     en: './assets/permissions/en.json',
@@ -71,7 +73,8 @@ module.exports = {
       'expo-splash-screen',
       { image: './assets/splash.png', imageWidth: 96, backgroundColor: fixedColors.ink },
     ],
-    ['react-native-maps', { androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_API_KEY }],
+    // With no key at all, Android crashes on opening a map. An invalid key only leaves it blank.
+    ['react-native-maps', { androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_API_KEY || 'unset' }],
     '@react-native-community/datetimepicker',
   ],
 };

@@ -1,7 +1,10 @@
+const OTHER_PLATFORM = { ios: 'android', android: 'ios' };
+
 const createProject = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/(src|dev|jest)/**/*.test.js?(x)'],
+  testPathIgnorePatterns: [`\\.${OTHER_PLATFORM[platform]}\\.test\\.`],
   modulePathIgnorePatterns: ['<rootDir>/dev/dist'],
   setupFiles: ['<rootDir>/jest/setup.js'],
   setupFilesAfterEnv: ['<rootDir>/jest/hooks.js'],

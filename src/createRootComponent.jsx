@@ -10,7 +10,7 @@ export function createRootComponent(adapters, apiUrl) {
   preventAutoHideAsync();
   configureApi(apiUrl);
   // Before the crash reporter, whose NetInfo listener would probe the default address.
-  startConnectivityMonitor(apiUrl);
+  startConnectivityMonitor();
   adapters.crashReporter.start();
 
   return function Root() {

@@ -1,5 +1,5 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
-import { useState } from 'react';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
@@ -32,17 +32,25 @@ function IosDatePicker({ isVisible, title, value, onSelect, onClose, ...rangePro
 }
 
 function AndroidDatePicker({ isVisible, value, minimumDate, maximumDate, onSelect, onClose }) {
-  if (!isVisible) return null;
-  return (
-    <DateTimePicker
-      startOnYearSelection
-      value={value}
-      minimumDate={minimumDate}
-      maximumDate={maximumDate}
-      onValueChange={(event, date) => onSelect(date)}
-      onDismiss={onClose}
-    />
+  // The library's component would reset the dialog to `value` at each render of its owner.
+  const openDialog = useEffectEvent(() =>
+    DateTimePickerAndroid.open({
+      startOnYearSelection: true,
+      value,
+      minimumDate,
+      maximumDate,
+      onValueChange: (event, date) => onSelect(date),
+      onDismiss: onClose,
+    }),
   );
+  useEffect(() => {
+    if (!isVisible) return undefined;
+    openDialog();
+    return () => {
+      DateTimePickerAndroid.dismiss('date');
+    };
+  }, [isVisible]);
+  return null;
 }
 
 /** `DatePicker` takes and returns Dates in the phone's time zone. Its owner hides it on select. */

@@ -1,6 +1,6 @@
 import { use, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
+import { Keyboard, Platform, Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,9 +8,13 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { CoverContext } from '../context/CoverContext';
 import { ThemeScope } from '../context/ThemeContext';
+import { useIsInBackground } from '../hooks/useIsInBackground';
 import { Text } from './Text';
 
 const ANIMATION_MS = 250;
+const IS_IOS = Platform.OS === 'ios';
+// `onModalHide` fires before iOS has dismissed the modal, when it still refuses to present another.
+const HIDDEN_EVENT_PROP = IS_IOS ? 'onDismiss' : 'onModalHide';
 
 /**
  * A bottom sheet. iOS shows one modal at a time, so open the next one from `onHidden`. With
@@ -30,7 +34,9 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const isCovered = use(CoverContext);
-  const animationMs = useReducedMotion() ? 1 : ANIMATION_MS;
+  const animationMs = useReducedMotion() || isCovered ? 1 : ANIMATION_MS;
+  // The iOS app switcher's blur lies below modals.
+  const isConcealed = useIsInBackground() && IS_IOS;
 
   useEffect(() => {
     if (isVisible) Keyboard.dismiss();
@@ -43,7 +49,7 @@ export function Sheet({
       onBackdropPress={onClose}
       onBackButtonPress={onClose}
       onModalShow={onShown}
-      onModalHide={onHidden}
+      {...{ [HIDDEN_EVENT_PROP]: onHidden }}
       deviceWidth={width}
       deviceHeight={height}
       backdropOpacity={0.6}
@@ -61,7 +67,7 @@ export function Sheet({
       >
         <ThemeScope
           className="shrink grow rounded-t-sheet border-t border-border bg-background"
-          style={{ paddingBottom: Math.max(insets.bottom, 16) }}
+          style={{ paddingBottom: Math.max(insets.bottom, 16), opacity: isConcealed ? 0 : 1 }}
         >
           <Pressable
             role="button"

@@ -19,6 +19,20 @@ const COVER_NAVIGATORS = {
   biometricOffer: BiometricOfferNavigator,
 };
 
+// With `display: none`, iOS would destroy the native stack, web view and map inside.
+function CoverableView({ isCovered, children }) {
+  return (
+    <View
+      collapsable={false}
+      aria-hidden={isCovered}
+      className={isCovered ? 'invisible absolute inset-0' : 'flex-1'}
+      style={{ pointerEvents: isCovered ? 'none' : 'auto' }}
+    >
+      <CoverContext value={isCovered}>{children}</CoverContext>
+    </View>
+  );
+}
+
 /** The app stays mounted below the lock screen, so that unlocking returns to the same screen. */
 export function RootNavigator() {
   const { status, biometricOffer, isCardReadyDue } = useSession();
@@ -34,13 +48,11 @@ export function RootNavigator() {
   return (
     <>
       {initialRouteName && (
-        <View className={CoverNavigator ? 'hidden' : 'flex-1'}>
-          <CoverContext value={Boolean(CoverNavigator)}>
-            <NavigationRoot>
-              <MainNavigator initialRouteName={initialRouteName} />
-            </NavigationRoot>
-          </CoverContext>
-        </View>
+        <CoverableView isCovered={Boolean(CoverNavigator)}>
+          <NavigationRoot>
+            <MainNavigator initialRouteName={initialRouteName} />
+          </NavigationRoot>
+        </CoverableView>
       )}
       {CoverNavigator && (
         <NavigationRoot key={coverName}>

@@ -4,11 +4,13 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
-import { Pressable } from 'react-native';
+import { Platform, Pressable } from 'react-native';
 
 import { Icon, Text } from '../components';
 import { ThemeScope, useTheme } from '../context/ThemeContext';
 
+// The iOS inset has free space above the home indicator; Android's buttons fill theirs.
+const INSET_OVERLAP = Platform.OS === 'android' ? 0 : 8;
 const TAB_ICONS = {
   Home: House,
   Payments: LayoutGrid,
@@ -31,7 +33,10 @@ export function TabBar({ state, navigation, insets }) {
       isNight
       role="tablist"
       className="flex-row rounded-t-hero px-1.5"
-      style={{ backgroundColor: colors['tab-bar'], paddingBottom: Math.max(insets.bottom - 8, 4) }}
+      style={{
+        backgroundColor: colors['tab-bar'],
+        paddingBottom: Math.max(insets.bottom - INSET_OVERLAP, 4),
+      }}
     >
       {state.routes.map((route, index) => {
         const isSelected = index === state.index;

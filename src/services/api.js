@@ -45,15 +45,26 @@ export function subscribeToApiErrors(listener) {
   return () => errorListeners.delete(listener);
 }
 
-async function sendRequest(request) {
+async function fetchWholeResponse(request, signal) {
+  const response = await fetch(request, { signal });
+  const { status, headers } = response;
+  // A 204 or 304 `Response` accepts only a null body.
+  return new Response((await response.text()) || null, { status, headers });
+}
+
+function sendRequest(request) {
   if (sessionToken) request.headers.set('Authorization', `Bearer ${sessionToken}`);
   const controller = new AbortController();
-  const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
-  try {
-    return await fetch(request, { signal: controller.signal });
-  } finally {
-    clearTimeout(timer);
-  }
+  return new Promise((resolve, reject) => {
+    // On Android, expo/fetch never settles `text()` after an abort or a dropped connection.
+    const timer = setTimeout(() => {
+      controller.abort();
+      reject(new Error(`No complete response within ${REQUEST_TIMEOUT_MS} ms`));
+    }, REQUEST_TIMEOUT_MS);
+    fetchWholeResponse(request, controller.signal)
+      .then(resolve, reject)
+      .finally(() => clearTimeout(timer));
+  });
 }
 
 /**

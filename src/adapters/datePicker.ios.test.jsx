@@ -1,5 +1,4 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
 
 import { renderWithProviders } from '../../jest/render';
 import { datePicker } from './datePicker';
@@ -10,12 +9,6 @@ jest.mock('@react-native-community/datetimepicker', () => {
 });
 
 const PICKED_DATE = new Date(1994, 2, 14);
-
-// Android's dialog has its own button, and reports a date only once it is pressed.
-const confirmSelection = Platform.select({
-  ios: () => fireEvent.press(screen.getByRole('button', { name: 'Done' })),
-  android: () => {},
-});
 
 function renderPicker(props) {
   renderWithProviders(<datePicker.DatePicker value={new Date(2000, 0, 1)} {...props} />);
@@ -32,7 +25,7 @@ test('returns the confirmed date once', () => {
   renderPicker({ isVisible: true, onSelect });
 
   fireEvent(screen.getByTestId('picker'), 'valueChange', {}, PICKED_DATE);
-  confirmSelection();
+  fireEvent.press(screen.getByRole('button', { name: 'Done' }));
 
   expect(onSelect.mock.calls).toEqual([[PICKED_DATE]]);
 });
