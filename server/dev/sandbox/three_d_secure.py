@@ -37,12 +37,12 @@ def replace_hostname(url: str) -> str:
 
 def rewrite_challenge_url(response: FlaskResponse) -> FlaskResponse:
     """An `after_request` hook of the development API."""
-    if request.endpoint == "topups.get_topup" and (body := response.get_json()).get(
-        "challenge_url"
-    ):
-        response.data = json.dumps(
-            body | {"challenge_url": replace_hostname(body["challenge_url"])}
-        )
+    # A CORS preflight has the same endpoint, and no body.
+    if request.endpoint != "topups.get_topup" or not response.is_json:
+        return response
+    body = response.get_json()
+    if challenge_url := body.get("challenge_url"):
+        response.data = json.dumps(body | {"challenge_url": replace_hostname(challenge_url)})
     return response
 
 
