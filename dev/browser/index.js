@@ -1,4 +1,3 @@
-import './connectionEvents';
 import './testHooks';
 import { biometrics } from './biometrics';
 import { camera } from './camera';

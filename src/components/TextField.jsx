@@ -65,7 +65,7 @@ export function TextField({
         <Text variant="caption" tone="muted" aria-hidden>
           {label}
         </Text>
-        <View className="flex-row items-center gap-1">
+        <View className="flex-row items-center gap-1.5">
           {Boolean(prefix) && (
             <Text weight="medium" style={{ fontSize: 17, lineHeight: 24 }}>
               {prefix}
