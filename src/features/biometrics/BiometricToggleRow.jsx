@@ -46,7 +46,7 @@ export function BiometricToggleRow() {
         isVisible={isSheetVisible}
         onClose={() => setIsSheetVisible(false)}
         onApprove={handleApprove}
-        title={title}
+        description={t('biometrics.approval')}
       />
     </>
   );
