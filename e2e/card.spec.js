@@ -31,6 +31,16 @@ test('reveals the details after the passcode, until the user leaves', async ({
   await expect(phone.getText(formattedNumber)).toBeHidden();
 });
 
+test('reveals the details from the card number on Home', async ({ phone, sandbox }) => {
+  const cardholder = await sandbox.createCardholder({ has_biometrics: true });
+  const { formattedNumber } = await getCardDetails(sandbox, cardholder);
+  await phone.signIn(cardholder);
+
+  await phone.tap(/^Show details of card/);
+
+  await phone.expectText(formattedNumber);
+});
+
 test('keeps the details hidden after a wrong passcode', async ({ phone, sandbox }) => {
   const cardholder = await openNewCard({ phone, sandbox });
   const { formattedNumber } = await getCardDetails(sandbox, cardholder);

@@ -16,13 +16,13 @@ import { CardFace } from './CardFace';
 import { useCardReveal } from './useCardReveal';
 
 /** The card with its three actions: show, copy and freeze. */
-export function CardOverview({ card }) {
+export function CardOverview({ card, isInitiallyRevealing = false }) {
   const { t } = useTranslation('card');
   const isOnline = useIsOnline();
   const { details, revealDetails, hideDetails } = useCardReveal();
   const { isFrozen, isFreezing, toggleFreeze, approvalProps } = useCardFreeze(card);
   // 'show' or 'copy' while the approval sheet is open.
-  const [pendingAction, setPendingAction] = useState(null);
+  const [pendingAction, setPendingAction] = useState(isInitiallyRevealing ? 'show' : null);
   const areDetailsUnavailable = !details && !isOnline;
 
   async function copyNumber(cardNumber) {

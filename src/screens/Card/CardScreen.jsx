@@ -21,7 +21,7 @@ function CardSkeleton() {
   );
 }
 
-export function CardScreen({ navigation }) {
+export function CardScreen({ navigation, route }) {
   const { t } = useTranslation('card');
   const queryClient = useQueryClient();
   const query = useAccount();
@@ -31,7 +31,7 @@ export function CardScreen({ navigation }) {
         {({ card }) =>
           card ? (
             <>
-              <CardOverview card={card} />
+              <CardOverview card={card} isInitiallyRevealing={route.params?.isRevealing} />
               <RowGroup>
                 <WalletRow card={card} />
                 <PaymentSwitchRow card={card} name="online_enabled" icon={Globe} />

@@ -1,62 +1,15 @@
-import { useNavigation } from '@react-navigation/native';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import Nfc from 'lucide-react-native/icons/nfc';
-import Snowflake from 'lucide-react-native/icons/snowflake';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
-import {
-  Badge,
-  GradientPanel,
-  Icon,
-  IconButton,
-  Logo,
-  LogoWatermark,
-  Text,
-} from '../../components';
+import { GradientPanel, IconButton, LogoWatermark, Text } from '../../components';
 import { gradients, themes } from '../../constants/colors';
-import { ThemeScope } from '../../context/ThemeContext';
 import { useFormat } from '../../hooks/useFormat';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { isToday } from '../../utils/dates';
 import { CURRENCY_SIGN, splitAmount } from '../../utils/money';
-
-/** The top of the card, which shows above the balance. */
-function CardTop({ card }) {
-  const { t } = useTranslation('home');
-  const navigation = useNavigation();
-  const isFrozen = card.status === 'frozen';
-  return (
-    <Pressable
-      role="button"
-      aria-label={t(isFrozen ? 'openFrozenCard' : 'openCard', { number: card.masked_pan })}
-      onPress={() => navigation.navigate('Card')}
-      className="mx-3 -mb-6 active:opacity-80"
-    >
-      <GradientPanel
-        colors={isFrozen ? gradients.frozenCard : gradients.card}
-        className="rounded-t-panel border border-card-edge pb-6"
-      >
-        <ThemeScope isNight className="h-[54px] flex-row items-center gap-2 px-5">
-          <View className="flex-1">
-            <Logo size={24} />
-          </View>
-          {isFrozen ? (
-            <Badge tone="info" icon={Snowflake} label={t('frozen')} />
-          ) : (
-            <>
-              <Text variant="small" weight="medium" tone="white" className="tracking-wide">
-                {card.masked_pan}
-              </Text>
-              <Icon icon={Nfc} tone="white" size={18} />
-            </>
-          )}
-        </ThemeScope>
-      </GradientPanel>
-    </Pressable>
-  );
-}
+import { CardTop } from './CardTop';
 
 export function BalancePanel({ account, updatedAt, isOutdated, isHidden, onToggleHidden }) {
   const { t } = useTranslation('home');

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
+import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
-import { Avatar, IconButton, Skeleton, Text } from '../../components';
+import { Avatar, IconButton, Text } from '../../components';
 
 function getDayPeriod() {
   const hour = new Date().getHours();
@@ -31,7 +32,11 @@ export function HomeHeader({ account }) {
           <Avatar name={account.holder.full_name} isOwner />
         </Pressable>
       ) : (
-        <Skeleton width={44} height={44} radius={22} />
+        <IconButton
+          icon={UserRound}
+          label={t('openProfile')}
+          onPress={() => navigation.navigate('Profile')}
+        />
       )}
       <View className="flex-1">
         <Text variant="small" tone="muted">

@@ -46,6 +46,7 @@ function FormSkeleton() {
         <Skeleton width={140} height={56} />
       </View>
       <Skeleton height={44} radius={22} />
+      <Skeleton height={216} />
     </View>
   );
 }
