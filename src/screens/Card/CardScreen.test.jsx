@@ -30,7 +30,7 @@ async function renderCardScreen({ card = CARD, routes = {}, provision } = {}) {
   };
   renderWithProviders(
     <>
-      <CardScreen />
+      <CardScreen route={{}} />
       <ToastHost />
     </>,
     { adapters },
