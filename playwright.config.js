@@ -1,4 +1,5 @@
 const { execSync } = require('node:child_process');
+const { availableParallelism } = require('node:os');
 const { defineConfig } = require('@playwright/test');
 
 // The headless shell needs about a third of the CPU time of the full browser.
@@ -11,7 +12,7 @@ const chromiumPath =
 module.exports = defineConfig({
   testDir: 'e2e',
   // Each worker runs its own API, sandbox, Celery worker and database.
-  workers: Number(process.env.E2E_WORKERS ?? 2),
+  workers: Number(process.env.E2E_WORKERS ?? Math.min(4, availableParallelism())),
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   timeout: 180_000,
