@@ -1,4 +1,4 @@
-from uuid import uuid4
+from uuid import UUID
 
 import pytest
 from flask import Flask
@@ -19,7 +19,7 @@ def run_create_command(app, email="nigar@zumrud.example", password="a long passp
     return app.test_cli_runner().invoke(args=arguments, input=f"{password}\n{password}\n")
 
 
-@pytest.mark.parametrize("path", [QUEUE_PATH, f"/console/tickets/{uuid4()}"])
+@pytest.mark.parametrize("path", [QUEUE_PATH, f"/console/tickets/{UUID(int=1)}"])
 def test_page_needs_a_signed_in_agent(browser, path):
     assert browser.get(path).request.path == SIGN_IN_PATH
 
