@@ -15,9 +15,9 @@ export function BareInput({ className = '', style, ...inputProps }) {
       selectionColor={colors.accent}
       keyboardAppearance={isDark ? 'dark' : 'light'}
       maxFontSizeMultiplier={1.6}
-      className={`min-w-0 p-0 font-medium text-text placeholder:text-muted ${className}`}
+      className={`min-w-0 p-0 font-medium placeholder:text-muted ${className}`}
       // A line height would shift the text of an iOS input. The frame shows the focus.
-      style={[{ fontSize: 17, outlineWidth: 0, outlineStyle: 'solid' }, style]}
+      style={[{ color: colors.text, fontSize: 17, outlineWidth: 0, outlineStyle: 'solid' }, style]}
       {...inputProps}
     />
   );
