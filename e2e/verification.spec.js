@@ -1,3 +1,5 @@
+const { readFile } = require('node:fs/promises');
+
 const {
   addPhoto,
   CAMERA_ALLOWED,
@@ -95,7 +97,7 @@ test.describe('photos', () => {
     await expect(phone.getButton('Open Settings')).toBeVisible();
     await phone.capture('verification-camera-denied');
 
-    await pickFromGallery(phone, await phone.page.screenshot());
+    await pickFromGallery(phone, await readFile('assets/icon.png'));
     await phone.tap('Use this photo');
 
     await expect(phone.getButton(/^Front of ID card Added/)).toBeVisible();

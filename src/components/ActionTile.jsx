@@ -10,7 +10,7 @@ export function ActionTile({ icon, label, onPress, isDisabled = false }) {
       role="button"
       disabled={isDisabled}
       onPress={() => onPress()}
-      className={`min-h-[76px] flex-1 items-center justify-center gap-1.5 rounded-panel bg-surface px-1 py-3 ${isDisabled ? 'opacity-40' : 'active:opacity-70'}`}
+      className={`min-h-[76px] flex-1 items-center gap-1.5 rounded-panel bg-surface px-1 pb-3 pt-4 ${isDisabled ? 'opacity-40' : 'active:opacity-70'}`}
     >
       <Icon icon={icon} tone="accent" size={24} />
       <Text
