@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildErrorResponse, mockApi, renderWithProviders } from '../../../jest/render';
 import { SavedCardsSection } from './SavedCardsSection';
@@ -23,7 +23,9 @@ test('sends the new name of a card', async () => {
   renderSection({ 'PATCH /saved-cards/card-1': renameCard });
   await pressButton('Rename card •••• 7730');
 
-  fireEvent.changeText(screen.getByLabelText('Card name (optional)'), 'Savings');
+  await act(async () =>
+    fireEvent.changeText(screen.getByLabelText('Card name (optional)'), 'Savings'),
+  );
   await pressButton('Save');
 
   await waitFor(() => expect(renameCard).toHaveBeenCalledWith({ label: 'Savings' }));
