@@ -13,7 +13,11 @@ jest.mock('expo-secure-store', () => ({
   getItemAsync: jest.fn(),
   setItemAsync: jest.fn(),
   deleteItemAsync: jest.fn(),
-  canUseBiometricAuthentication: () => false,
+  canUseBiometricAuthentication: jest.fn(),
+}));
+jest.mock('expo-local-authentication', () => ({
+  AuthenticationType: { FINGERPRINT: 1 },
+  supportedAuthenticationTypesAsync: async () => [1],
 }));
 jest.mock('expo-camera', () => ({
   Camera: { getCameraPermissionsAsync: async () => ({ granted: true }) },
@@ -30,7 +34,7 @@ jest.mock('react-native-maps', () => {
 });
 jest.mock('react-native-webview', () => ({ WebView: require('react-native').View }));
 
-const LOCKED_SESSION = { ...SESSION, state: 'locked' };
+export const LOCKED_SESSION = { ...SESSION, state: 'locked' };
 // Longer than any debounce or transition.
 const SETTLE_MS = 400;
 
@@ -45,7 +49,8 @@ export async function settleApp() {
 }
 
 /** Renders what index.js registers, with the real adapters. `session` is null when signed out. */
-export async function launchApp(session = LOCKED_SESSION) {
+export async function launchApp(session = LOCKED_SESSION, { routes, hasBiometrics = false } = {}) {
+  SecureStore.canUseBiometricAuthentication.mockReturnValue(hasBiometrics);
   await AsyncStorage.setItem('isInstalled', 'true');
   const storedItems = { session: session && JSON.stringify({ token: 'token', session }) };
   SecureStore.getItemAsync.mockImplementation(async (key) => storedItems[key] ?? null);
@@ -54,6 +59,7 @@ export async function launchApp(session = LOCKED_SESSION) {
     'GET /auth/session': session?.state === 'onboarding' ? session : SESSION,
     'POST /auth/lock': LOCKED_SESSION,
     'POST /auth/unlock': SESSION,
+    ...routes,
   });
   render(createElement(Root));
   await settleApp();

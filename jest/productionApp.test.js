@@ -5,9 +5,18 @@ import { MAIN_ROUTES } from '../src/navigation/MainNavigator';
 import { TabBar } from '../src/navigation/TabBar';
 import { UnlockScreen } from '../src/screens/Auth/UnlockScreen';
 import { WelcomeScreen } from '../src/screens/Auth/WelcomeScreen';
+import { VerificationScreen } from '../src/screens/Verification/VerificationScreen';
 import { SESSION } from './apiFixtures';
 import { enableNativeStyles } from './nativeStyles';
-import { findBrokenRoutes, launchApp, openRoute, settleApp, unlockApp } from './productionApp';
+import {
+  findBrokenRoutes,
+  launchApp,
+  LOCKED_SESSION,
+  openRoute,
+  settleApp,
+  unlockApp,
+} from './productionApp';
+import { buildErrorResponse } from './render';
 
 // Route name, params and a text of the loaded screen.
 const MAIN_ROUTE_CASES = [
@@ -50,6 +59,7 @@ const MAIN_ROUTE_CASES = [
 ];
 const LOCKED_ROUTE_CASES = [
   ['ForgotPasscode', undefined, /passcode/i],
+  ['RecoveryCode', { sentCode: { phone: SESSION.phone, resendAtMs: 0 } }, /Enter the code/],
   ['Recovery', undefined, /selfie/i],
   ['RecoverySelfie', undefined, /camera|selfie/i],
   ['RecoveryPasscode', undefined, /passcode/i],
@@ -96,6 +106,34 @@ test('resumes onboarding at the photos', async () => {
   await launchApp({ ...SESSION, state: 'onboarding' });
 
   expect(screen.getAllByText(/Selfie/i)[0]).toBeOnTheScreen();
+});
+
+test('renders the first passcode screen', async () => {
+  await launchApp({ ...SESSION, state: 'onboarding' });
+
+  await openRoute(VerificationScreen, 'PasscodeSetup');
+
+  expect(screen.getByText('Create a passcode')).toBeOnTheScreen();
+});
+
+test('offers biometrics after the first unlock on a phone', async () => {
+  const session = { ...LOCKED_SESSION, is_trusted: false };
+  await launchApp(session, { routes: { 'GET /auth/session': session }, hasBiometrics: true });
+
+  await unlockApp();
+
+  expect(screen.getByText('Unlock with your fingerprint?')).toBeOnTheScreen();
+});
+
+test('explains a session that the server ended', async () => {
+  const refuseSession = () =>
+    buildErrorResponse(401, 'unauthenticated', { reason: 'account_closed' });
+
+  await launchApp(LOCKED_SESSION, {
+    routes: { 'GET /auth/session': refuseSession, 'POST /auth/lock': refuseSession },
+  });
+
+  expect(screen.getByText('Your account is closed')).toBeOnTheScreen();
 });
 
 test('goes from the phone number to the SMS code', async () => {
