@@ -118,7 +118,10 @@ test('renders the first passcode screen', async () => {
 
 test('offers biometrics after the first unlock on a phone', async () => {
   const session = { ...LOCKED_SESSION, is_trusted: false };
-  await launchApp(session, { routes: { 'GET /auth/session': session }, hasBiometrics: true });
+  await launchApp(session, {
+    routes: { 'GET /auth/session': session, 'POST /auth/lock': session },
+    hasBiometrics: true,
+  });
 
   await unlockApp();
 
