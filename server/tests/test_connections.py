@@ -55,3 +55,14 @@ def test_request_succeeds_after_postgresql_closes_a_pooled_connection(
     terminate_pooled_connections(environment)
 
     assert anonymous_client.get("/health").status_code == 204
+
+
+def test_read_request_keeps_prepared_statements():
+    client = build_cardholder().client
+    db.session.close()
+    db.engine.dispose()
+
+    # psycopg prepares a statement on its sixth execution.
+    [client.get("/profile") for _ in range(6)]
+
+    assert db.session.scalar(text("SELECT count(*) FROM pg_prepared_statements")) > 0

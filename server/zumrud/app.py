@@ -69,6 +69,9 @@ def build_config(settings: Settings) -> dict[str, Any]:
             "hide_parameters": True,
             # Replaces a pooled connection that PostgreSQL or a proxy has closed.
             "pool_pre_ping": True,
+            # An overflow connection would be opened and closed again for one request.
+            "pool_size": 15,
+            "max_overflow": 0,
         },
         "JWT_SECRET_KEY": settings.jwt_secret_key.get_secret_value(),
         # The session row that the token names decides its validity.

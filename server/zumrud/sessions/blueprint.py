@@ -7,7 +7,9 @@ from typing import Any
 
 from flask import Response, g, request
 from flask_smorest import Blueprint
+from marshmallow import Schema
 
+from zumrud.database import release_connection
 from zumrud.request_parsing import RequestParser
 from zumrud.sessions.errors import OnboardingIncompleteError, SessionLockedError
 from zumrud.sessions.models import SessionState, UserSession
@@ -67,6 +69,10 @@ class ApiBlueprint(Blueprint):  # type: ignore[misc]
         super().__init__(*args, **kwargs)
         self.after_request(forbid_caching)
 
+    def arguments(self, schema: type[Schema], **options: Any) -> Any:
+        # Given the class, webargs would copy every field for each request.
+        return super().arguments(schema(), **options)
+
     def route(
         self, rule: str, *, access: Access = Access.UNLOCKED, **options: Any
     ) -> Callable[[View], View]:
@@ -77,7 +83,10 @@ class ApiBlueprint(Blueprint):  # type: ignore[misc]
             def call_authorized_view(*args: Any, **kwargs: Any) -> Any:
                 if access != Access.PUBLIC:
                     authorize_request(access)
-                return view(*args, **kwargs)
+                response = view(*args, **kwargs)
+                # Otherwise a read ends in a rollback, which drops psycopg's prepared statements.
+                release_connection()
+                return response
 
             security: list[object] = [] if access == Access.PUBLIC else [{"session": []}]
             document = self.doc(

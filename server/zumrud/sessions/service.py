@@ -21,6 +21,13 @@ from zumrud.users.service import lock_user
 IDLE_DEADLINE_RESOLUTION = timedelta(seconds=30)
 
 SELECT_SESSION = select(UserSession).where(UserSession.id == bindparam("session_id"))
+EXTEND_DEADLINE = (
+    update(UserSession)
+    # The second condition keeps a lock that committed after the request read the session.
+    .where(UserSession.id == bindparam("session_id"), UserSession.unlocked_until.is_not(None))
+    .values(unlocked_until=bindparam("deadline"))
+    .execution_options(synchronize_session=False)
+)
 
 
 def create_session(user: User) -> UserSession:
@@ -72,11 +79,7 @@ def mark_unlocked(session: UserSession) -> None:
 def extend_idle_deadline(session: UserSession) -> None:
     deadline = get_current_time() + IDLE_TIMEOUT
     if session.unlocked_until and deadline - session.unlocked_until > IDLE_DEADLINE_RESOLUTION:
-        # The condition keeps a lock that committed after this request read the session.
-        statement = update(UserSession).where(
-            UserSession.id == session.id, UserSession.unlocked_until.is_not(None)
-        )
-        db.session.execute(statement.values(unlocked_until=deadline))
+        db.session.execute(EXTEND_DEADLINE, {"session_id": session.id, "deadline": deadline})
         db.session.commit()
 
 
