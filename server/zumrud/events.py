@@ -23,10 +23,11 @@ class Topic(StrEnum):
     TRANSACTIONS = "transactions"
 
 
-def emit_change(room_id: UUID, topics: tuple[Topic, ...]) -> None:
-    socketio.emit("changed", {"topics": topics}, to=str(room_id))
+def emit_change(room_ids: UUID | list[UUID], topics: tuple[Topic, ...]) -> None:
+    rooms = list(map(str, room_ids)) if isinstance(room_ids, list) else str(room_ids)
+    socketio.emit("changed", {"topics": topics}, to=rooms)  # type: ignore[arg-type]
 
 
-def publish_change(room_id: UUID, *topics: Topic) -> None:
-    """After the commit, send `topics` to `room_id`: a user id or a session id."""
-    run_after_commit(emit_change, room_id, topics)
+def publish_change(room_ids: UUID | list[UUID], *topics: Topic) -> None:
+    """After the commit, send `topics` to one room or several. A room is a user or a session."""
+    run_after_commit(emit_change, room_ids, topics)

@@ -7,8 +7,24 @@ from sqlalchemy.exc import DBAPIError
 from tests.support.builders import build_cardholder
 from zumrud.database import db
 from zumrud.ledger.models import Account, LedgerEntry, SystemAccount
-from zumrud.ledger.service import Entry, post_entries
+from zumrud.ledger.service import Entry, get_account, lock_account, post_entries
 from zumrud.reconciliation.service import find_violations
+from zumrud.transactions.models import Transaction, TransactionStatus, TransactionType
+
+
+def build_topup(cardholder, amount_minor, **values):
+    return Transaction(
+        user_id=cardholder.user.id,
+        type=TransactionType.TOPUP_TERMINAL,
+        status=TransactionStatus.COMPLETED,
+        amount_minor=amount_minor,
+        counterparty="Terminal",
+        **values,
+    )
+
+
+def list_column_values(transaction):
+    return [getattr(transaction, column.name) for column in Transaction.__table__.columns]
 
 
 def test_unbalanced_posting_is_rejected():
@@ -38,3 +54,32 @@ def test_reconcile_command_passes_on_a_consistent_ledger(app):
     build_cardholder(balance_minor=100)
 
     assert app.test_cli_runner().invoke(args=["ledger", "reconcile"]).exit_code == 0
+
+
+def test_two_entries_of_one_account_both_change_its_balance():
+    cardholder = build_cardholder(balance_minor=100)
+    account = lock_account(cardholder.user.id)
+    topup = build_topup(cardholder, 30)
+
+    post_entries(
+        Entry(topup.id, account, 10),
+        Entry(topup.id, account, 20),
+        Entry(topup.id, SystemAccount.TERMINALS, -30),
+        new_records=[topup],
+    )
+
+    assert get_account(cardholder.user.id).balance_minor == 130
+
+
+@pytest.mark.parametrize("note", ['"\\u0041" :rows %(name)s {table}', "'); --", "Təşəkkür 🙂"])
+def test_new_record_is_stored_with_the_same_values(note):
+    cardholder = build_cardholder()
+    topup = build_topup(cardholder, 30, note=note)
+
+    post_entries(
+        Entry(topup.id, lock_account(cardholder.user.id), 30),
+        Entry(topup.id, SystemAccount.TERMINALS, -30),
+        new_records=[topup],
+    )
+
+    assert list_column_values(db.session.get(Transaction, topup.id)) == list_column_values(topup)

@@ -3,6 +3,7 @@ from contextvars import Context
 import pytest
 
 from tests.support.auth import sign_in_by_sms
+from tests.support.bank_cards import pay_user
 from tests.support.builders import PASSCODE_APPROVAL, build_cardholder, generate_phone
 from zumrud.events import Topic, emit_change
 from zumrud.extensions import socketio
@@ -41,6 +42,15 @@ def test_socket_receives_its_users_events(cardholder, connect_socket):
     emit_change(cardholder.user.id, (Topic.ACCOUNT,))
 
     assert list_event_names(socket) == ["changed"]
+
+
+def test_transfer_sends_a_change_to_both_users(connect_socket):
+    sender, recipient = build_cardholder(balance_minor=100), build_cardholder()
+    sockets = [connect_socket({"token": party.client.token}) for party in (sender, recipient)]
+
+    pay_user(sender, recipient, 100)
+
+    assert [list_event_names(socket).count("changed") for socket in sockets] == [1, 1]
 
 
 def test_socket_receives_no_other_users_events(cardholder, connect_socket):

@@ -26,11 +26,19 @@ def check_debit_allowed(user_id: UUID, balance_minor: int, total_minor: int) -> 
     A payment calls this under the account lock. A quote calls it without.
     """
     kyc_status, card_status = db.session.execute(SELECT_STATUSES, {"user_id": user_id}).one()
+    check_statuses(kyc_status, card_status)
+    check_balance(balance_minor, total_minor)
+
+
+def check_statuses(kyc_status: KycStatus, card_status: CardStatus | None) -> None:
     if kyc_status != KycStatus.APPROVED:
         raise KycNotApprovedError
     if card_status == CardStatus.FROZEN:
         raise CardFrozenError
     if card_status != CardStatus.ACTIVE:
         raise CardUnavailableError
+
+
+def check_balance(balance_minor: int, total_minor: int) -> None:
     if balance_minor < total_minor:
         raise InsufficientBalanceError(available_minor=balance_minor)

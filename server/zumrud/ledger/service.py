@@ -1,34 +1,18 @@
-"""Account locks and postings. The statements are module-level Core because every payment runs them.
+"""Account locks and postings.
 
 A user's account lock also guards their card status, transactions and bonus months.
 """
 
+from collections.abc import Iterable
 from dataclasses import dataclass
 from uuid import UUID, uuid4
 
-from sqlalchemy import bindparam, insert, select, update
+from sqlalchemy import select, update
 
 from zumrud.clock import get_current_time
-from zumrud.database import db
-from zumrud.ledger.models import Account, LedgerEntry, SystemAccount
-
-accounts = Account.metadata.tables[Account.__tablename__]
-
-LOCK_ACCOUNTS = (
-    select(accounts.c.id, accounts.c.user_id, accounts.c.balance_minor, accounts.c.closed_at)
-    .where(accounts.c.user_id.in_(bindparam("user_ids", expanding=True)))
-    .order_by(accounts.c.id)
-    .with_for_update(key_share=True)
-)
-INSERT_ENTRIES = insert(LedgerEntry.metadata.tables[LedgerEntry.__tablename__])
-UPDATE_BALANCE = (
-    update(accounts)
-    .where(accounts.c.id == bindparam("account_id"))
-    .values(
-        balance_minor=accounts.c.balance_minor + bindparam("amount_minor"),
-        updated_at=bindparam("created_at"),
-    )
-)
+from zumrud.database import Model, db
+from zumrud.ledger.models import Account, SystemAccount
+from zumrud.ledger.statements import LOCK_ACCOUNTS, write_posting
 
 
 @dataclass
@@ -76,22 +60,22 @@ def close_account(account: LockedAccount) -> None:
     account.is_closed = True
 
 
-def post_entries(*entries: Entry) -> None:
-    """Write one posting and update the balances. Entries with a zero amount are left out."""
+def post_entries(*entries: Entry, new_records: Iterable[Model] = ()) -> None:
+    """Write one posting and update the balances. Entries with a zero amount are left out.
+
+    The same statement inserts `new_records`, which is faster than a flush. They get no column
+    defaults and stay outside the session, so a later change to one of them is not saved.
+    """
     total_minor = sum(entry.amount_minor for entry in entries)
     if total_minor != 0:
         raise ValueError(f"entries must sum to 0, but sum to {total_minor}")
     nonzero_entries = [entry for entry in entries if entry.amount_minor != 0]
-    if not nonzero_entries:
-        return
 
     posting = {"posting_id": uuid4(), "created_at": get_current_time()}
     rows = [posting | build_entry_row(entry) for entry in nonzero_entries]
     # The entries reference transactions that may not be inserted yet.
     db.session.flush()
-    db.session.execute(INSERT_ENTRIES, rows)
-    if user_rows := [row for row in rows if row["account_id"]]:
-        db.session.execute(UPDATE_BALANCE, user_rows)
+    write_posting(rows, new_records)
 
     for entry in nonzero_entries:
         if isinstance(entry.account, LockedAccount):

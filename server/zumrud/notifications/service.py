@@ -3,6 +3,7 @@
 from dataclasses import dataclass
 from uuid import UUID, uuid4
 
+from zumrud.clock import get_current_time
 from zumrud.database import db, run_after_commit
 from zumrud.localization import Language, LocalizedText
 from zumrud.notifications.models import Notification, Target, Tone
@@ -29,7 +30,15 @@ def notify_user(
     user = db.session.get_one(User, user_id)
     if user.closed_at:
         return
-    notification = Notification(
+    notification = build_notification(user_id, template, target_id, **parameters)
+    db.session.add(notification)
+    push_notification(notification, user.language)
+
+
+def build_notification(
+    user_id: UUID, template: NotificationTemplate, target_id: UUID | None, **parameters: object
+) -> Notification:
+    return Notification(
         id=uuid4(),
         user_id=user_id,
         kind=template.kind,
@@ -43,7 +52,11 @@ def notify_user(
             }
             for language in Language
         },
+        created_at=get_current_time(),
     )
-    db.session.add(notification)
-    message = notification.to_message(user.language)
-    run_after_commit(get_push_client().send_message, user_id, message)
+
+
+def push_notification(notification: Notification, language: Language) -> None:
+    """Push `notification` after the commit."""
+    message = notification.to_message(language)
+    run_after_commit(get_push_client().send_message, notification.user_id, message)

@@ -28,7 +28,7 @@ def check_payment(
     check_biller_active(biller)
     if biller.is_operator:
         check_mobile_amount(draft.amount_minor)
-        spent_today_minor = sum_amounts_today(draft.user_id, [TransactionType.MOBILE])
+        spent_today_minor = sum_amounts_today(draft.user_id, TransactionType.MOBILE)
         check_mobile_daily_limit(draft.amount_minor, spent_today_minor)
     if biller.has_amount_due:
         check_no_concurrent_payment(draft, lookup.started_at)

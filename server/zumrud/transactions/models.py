@@ -100,11 +100,11 @@ class Transaction(Model):
     id: Mapped[UuidPrimaryKey]
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     type: Mapped[TransactionType]
-    status: Mapped[TransactionStatus] = mapped_column(default=TransactionStatus.PENDING)
+    status: Mapped[TransactionStatus]
     # Always positive. `is_credit` gives the direction.
     amount_minor: Mapped[int]
-    fee_minor: Mapped[int] = mapped_column(default=0)
-    merchant_category: Mapped[MerchantCategory] = mapped_column(default=MerchantCategory.OTHER)
+    fee_minor: Mapped[int]
+    merchant_category: Mapped[MerchantCategory]
     # The title of the history row: a merchant, a biller, a nickname or a masked name or card.
     counterparty: Mapped[str]
     # A phone number, a masked card number or a subscriber number.
@@ -136,22 +136,28 @@ class Transaction(Model):
     saved_card_id: Mapped[UUID | None]
 
     # What the payment holds now: a refund or a reversal lowers these three.
-    eligible_spend_minor: Mapped[int] = mapped_column(default=0)
-    cashback_minor: Mapped[int] = mapped_column(default=0)
-    gb_earned_mb: Mapped[int] = mapped_column(default=0)
-    cashback_rate_bp: Mapped[int] = mapped_column(default=0)
+    eligible_spend_minor: Mapped[int]
+    cashback_minor: Mapped[int]
+    gb_earned_mb: Mapped[int]
+    cashback_rate_bp: Mapped[int]
     cashback_reason: Mapped[CashbackReason | None]
     bonus_month: Mapped[str | None]
     # Cashback that was already paid out, and was debited when this refund or reversal posted.
-    cashback_debited_minor: Mapped[int] = mapped_column(default=0)
+    cashback_debited_minor: Mapped[int]
 
     def __init__(self, **values: Any) -> None:
-        """Set the values that are read before the insert."""
+        """Set the defaults here, because a draft is read before its insert."""
         defaults = {
             "id": uuid4(),
             "created_at": get_current_time(),
             "status": TransactionStatus.PENDING,
             "fee_minor": 0,
+            "merchant_category": MerchantCategory.OTHER,
+            "eligible_spend_minor": 0,
+            "cashback_minor": 0,
+            "gb_earned_mb": 0,
+            "cashback_rate_bp": 0,
+            "cashback_debited_minor": 0,
         }
         super().__init__(**(defaults | values))
         self.update_search_key()

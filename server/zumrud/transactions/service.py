@@ -1,10 +1,11 @@
 """Helpers for payment use cases. Callers hold the user's account lock."""
 
-from collections.abc import Iterable, Iterator
+from collections.abc import Iterator
 from contextlib import contextmanager
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import bindparam, func, select
+from sqlalchemy import BigInteger, Select, bindparam, func, or_, select
 
 from zumrud.clock import get_current_time, get_day_start
 from zumrud.database import db
@@ -23,18 +24,11 @@ NEXT_STATUSES = {
     TransactionStatus.COMPLETED: {TransactionStatus.REVERSED},
 }
 
-# Built once, because every payment runs them.
+# Built once, because every payment runs it.
 SELECT_BY_IDEMPOTENCY_KEY = (
     select(Transaction)
     .filter_by(user_id=bindparam("user_id"), idempotency_key=bindparam("idempotency_key"))
     .execution_options(populate_existing=True)
-)
-SUM_AMOUNTS_SINCE = select(func.coalesce(func.sum(Transaction.amount_minor), 0)).where(
-    Transaction.user_id == bindparam("user_id"),
-    Transaction.created_at >= bindparam("start_time"),
-    Transaction.type.in_(bindparam("types", expanding=True)),
-    Transaction.status != TransactionStatus.FAILED,
-    Transaction.status != TransactionStatus.REVERSED,
 )
 
 
@@ -95,13 +89,20 @@ def save_transaction(transaction: Transaction) -> None:
 def change_status(
     transaction: Transaction, status: TransactionStatus, *, reason: str | None = None
 ) -> None:
+    set_status(transaction, status, reason=reason)
+    save_transaction(transaction)
+
+
+def set_status(
+    transaction: Transaction, status: TransactionStatus, *, reason: str | None = None
+) -> None:
+    """Like `change_status`, but the caller saves `transaction` and publishes the change."""
     if status not in NEXT_STATUSES.get(transaction.status, set()):
         raise ValueError(f"transaction {transaction.id} is {transaction.status}; got {status}")
     transaction.status = status
     transaction.failure_reason = reason
     if status == TransactionStatus.COMPLETED:
         transaction.completed_at = get_current_time()
-    save_transaction(transaction)
 
 
 def complete_credit(
@@ -115,8 +116,18 @@ def complete_credit(
     )
 
 
-def sum_amounts_today(user_id: UUID, types: Iterable[TransactionType]) -> int:
-    """Sum the pending and completed transactions of `types` since midnight, without fees."""
-    start_time = get_day_start(get_current_time())
-    parameters = {"user_id": user_id, "start_time": start_time, "types": list(types)}
-    return int(db.session.scalars(SUM_AMOUNTS_SINCE, parameters).one())
+@cache
+def build_amount_sum(*types: TransactionType) -> Select[int]:
+    """Sum the pending and completed amounts of `types` for `user_id` since `start_time`."""
+    return select(func.coalesce(func.sum(Transaction.amount_minor), 0).cast(BigInteger)).where(
+        Transaction.user_id == bindparam("user_id"),
+        Transaction.created_at >= bindparam("start_time"),
+        or_(*(Transaction.type == transaction_type for transaction_type in types)),
+        Transaction.status != TransactionStatus.FAILED,
+        Transaction.status != TransactionStatus.REVERSED,
+    )
+
+
+def sum_amounts_today(user_id: UUID, transaction_type: TransactionType) -> int:
+    parameters = {"user_id": user_id, "start_time": get_day_start(get_current_time())}
+    return db.session.scalars(build_amount_sum(transaction_type), parameters).one()

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 
 from zumrud.cards.service import find_card_by_number
 from zumrud.database import db
@@ -17,6 +17,7 @@ RECENT_RECIPIENT_COUNT = 10
 # Three typed characters can make a shorter key: "Sha" becomes "sa".
 MIN_SEARCH_KEY_LENGTH = 2
 
+SELECT_USER = select(User).filter_by(id=bindparam("user_id"))
 SELECT_RECIPIENTS = select(User).filter_by(kyc_status=KycStatus.APPROVED, closed_at=None)
 
 
@@ -30,7 +31,7 @@ def require_recipient(sender: User, user: User | None) -> User:
 
 
 def get_recipient(sender: User, recipient_id: UUID) -> User:
-    return require_recipient(sender, db.session.get(User, recipient_id))
+    return require_recipient(sender, db.session.scalar(SELECT_USER, {"user_id": recipient_id}))
 
 
 def get_recipient_by_phone(sender: User, phone: str) -> User:

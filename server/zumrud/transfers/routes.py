@@ -29,13 +29,15 @@ blueprint = ApiBlueprint("transfers", __name__)
 @blueprint.post("/transfers")
 @blueprint.arguments(schemas.TransferRequestSchema)
 @blueprint.response(201, TransactionSchema)
-@limiter.limit(
-    LOOKUP_RATE_LIMIT,
-    key_func=get_rate_limit_key,
-    exempt_when=lambda: "card_number" not in request.get_json(),
-)
 def create_transfer(transfer: service.TransferRequest) -> Transaction:
     """Pay a user or a card. A Zumrud card number makes a free transfer to its holder."""
+    if "card_number" in request.get_json():
+        return create_typed_card_transfer(transfer)
+    return service.create_transfer(get_current_session(), transfer)
+
+
+@limiter.limit(LOOKUP_RATE_LIMIT, key_func=get_rate_limit_key)
+def create_typed_card_transfer(transfer: service.TransferRequest) -> Transaction:
     return service.create_transfer(get_current_session(), transfer)
 
 

@@ -1,16 +1,13 @@
 """The fee and the daily limit of transfers."""
 
-from uuid import UUID
-
-from zumrud.debits.checks import check_debit_allowed
+from zumrud.debits.checks import check_balance, check_statuses
 from zumrud.transactions.models import Transaction, TransactionType
-from zumrud.transactions.service import sum_amounts_today
 from zumrud.transfers.errors import TransferLimitExceededError
+from zumrud.transfers.sender_state import SenderState
 
 DAILY_LIMIT_MINOR = 500_000
 CARD_FEE_RATE_BP = 100
 MIN_CARD_FEE_MINOR = 50
-TRANSFER_TYPES = (TransactionType.P2P_OUT, TransactionType.CARD_TRANSFER)
 
 
 def calculate_transfer_fee(transfer_type: TransactionType, amount_minor: int) -> int:
@@ -19,12 +16,13 @@ def calculate_transfer_fee(transfer_type: TransactionType, amount_minor: int) ->
     return max(amount_minor * CARD_FEE_RATE_BP // 10_000, MIN_CARD_FEE_MINOR)
 
 
-def get_remaining_limit(user_id: UUID) -> int:
-    return DAILY_LIMIT_MINOR - sum_amounts_today(user_id, TRANSFER_TYPES)
+def calculate_remaining_limit(state: SenderState) -> int:
+    return DAILY_LIMIT_MINOR - state.sent_today_minor
 
 
-def check_transfer_allowed(draft: Transaction, balance_minor: int) -> None:
-    check_debit_allowed(draft.user_id, balance_minor, draft.total_minor)
-    remaining_minor = get_remaining_limit(draft.user_id)
+def check_transfer_allowed(state: SenderState, draft: Transaction, balance_minor: int) -> None:
+    check_statuses(state.kyc_status, state.card_status)
+    check_balance(balance_minor, draft.total_minor)
+    remaining_minor = calculate_remaining_limit(state)
     if draft.amount_minor > remaining_minor:
         raise TransferLimitExceededError(remaining_minor=remaining_minor)

@@ -9,7 +9,7 @@ from zumrud.saved_cards.schemas import CardChoiceSchema, OptionalMaskedText
 from zumrud.saved_cards.transaction_cards import CardChoice
 from zumrud.transactions.schemas import PaymentRequestSchema
 from zumrud.transfers.recipients import get_masked_phone
-from zumrud.transfers.rules import TRANSFER_TYPES
+from zumrud.transfers.sender_state import TRANSFER_TYPES
 from zumrud.transfers.service import TransferRequest
 
 MAX_NOTE_LENGTH = 140
