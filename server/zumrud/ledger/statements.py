@@ -4,7 +4,7 @@ from collections.abc import Iterable
 from functools import cache
 
 from pydantic_core import to_json
-from sqlalchemy import TextClause, bindparam, select, text
+from sqlalchemy import TextClause, Uuid, bindparam, select, text
 
 from zumrud.database import Model, db
 from zumrud.ledger.models import Account
@@ -18,7 +18,7 @@ LOCK_ACCOUNTS = (
     .with_for_update(key_share=True)
 )
 
-# Each parameter is a JSON array of rows.
+# `:entries` and `:{table}` are JSON arrays of rows.
 INSERT_ROWS = """
     new_{table} AS (
         INSERT INTO {table} SELECT * FROM json_populate_recordset(NULL::{table}, :{table})
@@ -33,19 +33,22 @@ POST_ENTRIES = """
         RETURNING account_id, amount_minor, created_at
     )
     UPDATE accounts
-    SET (balance_minor, updated_at) = (
-        SELECT balance_minor + sum(amount_minor), max(created_at)
+    SET balance_minor = balance_minor + changes.amount_minor, updated_at = changes.created_at
+    FROM (
+        SELECT account_id, sum(amount_minor) AS amount_minor, max(created_at) AS created_at
         FROM new_entries
-        WHERE account_id = accounts.id
-    )
-    WHERE id = ANY (ARRAY(SELECT account_id FROM new_entries))
+        GROUP BY account_id
+    ) AS changes
+    -- The planner expects 100 JSON rows. Without the list of ids it can scan every account.
+    WHERE id = changes.account_id AND id IN :account_ids
 """
 
 
 @cache
 def build_posting_statement(*table_names: str) -> TextClause:
     row_inserts = "".join(INSERT_ROWS.format(table=name) for name in table_names)
-    return text(POST_ENTRIES.format(row_inserts=row_inserts))
+    statement = text(POST_ENTRIES.format(row_inserts=row_inserts))
+    return statement.bindparams(bindparam("account_ids", type_=Uuid, expanding=True))
 
 
 def get_column_values(instance: Model) -> dict[str, object]:
@@ -57,8 +60,9 @@ def write_posting(entry_rows: list[dict[str, object]], new_records: Iterable[Mod
     rows_by_table: dict[str, list[dict[str, object]]] = {}
     for record in new_records:
         rows_by_table.setdefault(record.__tablename__, []).append(get_column_values(record))
-    parameters = rows_by_table | {"entries": entry_rows}
-    db.session.execute(
-        build_posting_statement(*rows_by_table),
-        {name: to_json(rows).decode() for name, rows in parameters.items()},
-    )
+    parameters = {
+        **{table_name: to_json(rows).decode() for table_name, rows in rows_by_table.items()},
+        "entries": to_json(entry_rows).decode(),
+        "account_ids": [row["account_id"] for row in entry_rows if row["account_id"]],
+    }
+    db.session.execute(build_posting_statement(*rows_by_table), parameters)
