@@ -9,7 +9,6 @@ from flask import Response, g, request
 from flask_smorest import Blueprint
 from marshmallow import Schema
 
-from zumrud.database import release_connection
 from zumrud.request_parsing import RequestParser
 from zumrud.sessions.errors import OnboardingIncompleteError, SessionLockedError
 from zumrud.sessions.models import SessionState, UserSession
@@ -83,10 +82,7 @@ class ApiBlueprint(Blueprint):  # type: ignore[misc]
             def call_authorized_view(*args: Any, **kwargs: Any) -> Any:
                 if access != Access.PUBLIC:
                     authorize_request(access)
-                response = view(*args, **kwargs)
-                # Otherwise a read ends in a rollback, which drops psycopg's prepared statements.
-                release_connection()
-                return response
+                return view(*args, **kwargs)
 
             security: list[object] = [] if access == Access.PUBLIC else [{"session": []}]
             document = self.doc(
