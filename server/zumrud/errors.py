@@ -6,6 +6,7 @@ from typing import Any
 
 from flask import Flask
 from marshmallow import Schema, fields
+from redis import RedisError
 from werkzeug.exceptions import HTTPException
 
 logger = logging.getLogger(__name__)
@@ -59,6 +60,13 @@ def handle_http_error(error: HTTPException) -> ErrorResponse:
     return {"code": code, "message": error.description, "details": details}, status
 
 
+def handle_redis_error(error: RedisError) -> ErrorResponse:
+    """A route whose rate limit cannot be counted is refused, never left unlimited."""
+    logger.error("Redis is unavailable: %s", error)
+    body = {"code": "provider_unavailable", "message": "Redis is unavailable.", "details": {}}
+    return body, HTTPStatus.SERVICE_UNAVAILABLE
+
+
 def handle_unexpected_error(error: Exception) -> ErrorResponse:
     logger.error("Unhandled exception", exc_info=error)
     body = {"code": "internal_error", "message": "The server failed.", "details": {}}
@@ -68,4 +76,5 @@ def handle_unexpected_error(error: Exception) -> ErrorResponse:
 def register_error_handlers(app: Flask) -> None:
     app.register_error_handler(ApiError, handle_api_error)
     app.register_error_handler(HTTPException, handle_http_error)
+    app.register_error_handler(RedisError, handle_redis_error)
     app.register_error_handler(Exception, handle_unexpected_error)
