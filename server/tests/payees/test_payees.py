@@ -118,3 +118,11 @@ def test_deleting_a_users_payees_keeps_those_of_others(cardholder):
     db.session.commit()
 
     assert (list_nicknames(cardholder), list_nicknames(other_cardholder)) == ([], ["Home"])
+
+
+def test_payment_to_the_same_number_at_another_biller_is_not_the_last_payment(cardholder):
+    payment = pay_bill(cardholder, biller_id="azersu", subscriber_no="1020304050").json
+
+    payee = save_payee(cardholder, biller_id="azeriqaz", subscriber_no="1020304050").json
+
+    assert (payment["status"], payee["last_paid_at"]) == ("completed", None)

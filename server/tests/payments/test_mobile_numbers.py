@@ -59,6 +59,14 @@ def test_number_has_its_last_amount(cardholder):
     assert look_up_number(cardholder, BAKCELL_PHONE)["last_amount_minor"] == 300
 
 
+def test_number_that_is_no_longer_recent_keeps_its_last_amount(cardholder, monkeypatch):
+    monkeypatch.setattr("zumrud.transactions.lookups.RECENT_PAYMENT_COUNT", 1)
+    top_up_mobile(cardholder, 500)
+    top_up_mobile(cardholder, 300, subscriber_no="+994555550143")
+
+    assert look_up_number(cardholder, BAKCELL_PHONE)["last_amount_minor"] == 500
+
+
 def test_another_users_top_up_is_not_remembered(cardholder):
     top_up_mobile(cardholder, 500)
 

@@ -78,7 +78,9 @@ def test_search_finds_a_name_in_any_spelling(sender, name):
     assert search_names(sender, name) == ["İlham M."]
 
 
-@pytest.mark.parametrize("name", ["%%%", "___", "i m", "mmm", "Ilham Aliyev"])
+@pytest.mark.parametrize(
+    "name", ["%%%", "___", "i m", "mmm", "Ilham Aliyev", "ilham | !x:*", "') (("]
+)
 def test_search_with_wildcards_initials_or_another_name_finds_nobody(sender, name):
     build_findable_user()
 
@@ -116,6 +118,14 @@ def test_recent_recipients_are_distinct_and_newest_first(sender, recipient):
     pay_user(sender, recipient, 100)
 
     assert list_recent_names(sender) == ["Rəşad H.", "Nigar Q."]
+
+
+def test_recent_recipients_come_from_the_latest_transfers_only(sender, recipient, monkeypatch):
+    monkeypatch.setattr("zumrud.transactions.lookups.RECENT_PAYMENT_COUNT", 1)
+    pay_user(sender, build_cardholder(first_name="Nigar", last_name="Quliyeva"), 100)
+    pay_user(sender, recipient, 100)
+
+    assert list_recent_names(sender) == ["Rəşad H."]
 
 
 def test_refused_transfer_adds_no_recent_recipient(sender, recipient):

@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import case, select
+from sqlalchemy import ARRAY, Text, bindparam, case, func, select
 from sqlalchemy.dialects.postgresql import distinct_on
 
 from zumrud.database import db
@@ -12,6 +12,31 @@ from zumrud.transactions.models import Transaction, TransactionStatus, Transacti
 
 # The biller id and the subscriber number. A mobile number has no biller id, since it is portable.
 SubscriberKey = tuple[str | None, str | None]
+
+subscribers = (
+    func.unnest(bindparam("biller_ids", type_=ARRAY(Text)), bindparam("numbers", type_=ARRAY(Text)))
+    .table_valued("biller_id", "number")
+    .render_derived()
+)
+key_biller_id = case((Transaction.type == TransactionType.BILL, Transaction.biller_id))
+# One index lookup per subscriber, however long the history is.
+last_payment_id = (
+    select(Transaction.id)
+    .where(
+        Transaction.user_id == bindparam("user_id"),
+        Transaction.destination == subscribers.c.number,
+        Transaction.biller_id.is_not(None),
+        key_biller_id.is_not_distinct_from(subscribers.c.biller_id),
+        Transaction.status == TransactionStatus.COMPLETED,
+    )
+    .order_by(Transaction.created_at.desc())
+    .limit(1)
+    .correlate(subscribers)
+    .scalar_subquery()
+)
+SELECT_LAST_PAYMENTS = select(subscribers.c.biller_id, Transaction).join_from(
+    subscribers, Transaction, Transaction.id == last_payment_id
+)
 
 
 @dataclass(frozen=True)
@@ -22,7 +47,7 @@ class PayeeSummary:
 
 
 def summarize_payees(user_id: UUID, payees: list[Payee]) -> list[PayeeSummary]:
-    payment_by_key = find_last_payments(user_id)
+    payment_by_key = find_last_payments(user_id, [get_subscriber_key(payee) for payee in payees])
     run_by_payee_id = find_last_runs(payees)
     return [
         PayeeSummary(
@@ -40,20 +65,17 @@ def get_subscriber_key(payee: Payee) -> SubscriberKey:
     return (None if payee.biller.is_operator else payee.biller_id, payee.subscriber_no)
 
 
-def find_last_payments(user_id: UUID) -> dict[SubscriberKey, Transaction]:
-    """Return the user's newest completed payment to each bill and mobile number."""
-    biller_id = case((Transaction.type == TransactionType.BILL, Transaction.biller_id))
-    query = (
-        select(biller_id, Transaction)
-        .where(
-            Transaction.user_id == user_id,
-            Transaction.type.in_([TransactionType.BILL, TransactionType.MOBILE]),
-            Transaction.status == TransactionStatus.COMPLETED,
-        )
-        .ext(distinct_on(biller_id, Transaction.destination))
-        .order_by(biller_id, Transaction.destination, Transaction.created_at.desc())
-    )
-    return {(key, payment.destination): payment for key, payment in db.session.execute(query)}
+def find_last_payments(
+    user_id: UUID, keys: list[SubscriberKey]
+) -> dict[SubscriberKey, Transaction]:
+    """Return the user's newest completed payment to each of `keys` that has one."""
+    parameters = {
+        "user_id": user_id,
+        "biller_ids": [biller_id for biller_id, _ in keys],
+        "numbers": [number for _, number in keys],
+    }
+    rows = db.session.execute(SELECT_LAST_PAYMENTS, parameters)
+    return {(biller_id, payment.destination): payment for biller_id, payment in rows}
 
 
 def find_last_runs(payees: list[Payee]) -> dict[UUID, AutopayRun]:

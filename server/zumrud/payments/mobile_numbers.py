@@ -3,11 +3,15 @@
 from dataclasses import dataclass
 from uuid import UUID
 
+from sqlalchemy import func, select
+
 from zumrud.billers.models import Biller
 from zumrud.billers.service import list_billers
+from zumrud.database import db
 from zumrud.payees.models import Payee
 from zumrud.payees.service import list_payees
 from zumrud.payees.summaries import find_last_payments
+from zumrud.transactions.lookups import select_recent_payments
 from zumrud.transactions.models import Transaction, TransactionType
 from zumrud.users.models import User
 
@@ -32,7 +36,6 @@ class NumberDirectory:
     own_phone: str | None
     operators: list[Biller]
     payee_by_phone: dict[str, Payee]
-    # Newest first.
     last_top_up_by_phone: dict[str, Transaction]
 
     def describe_number(self, phone: str) -> MobileNumber:
@@ -54,33 +57,39 @@ class NumberDirectory:
         return next(operator_ids, None)
 
 
-def load_directory(user: User) -> NumberDirectory:
-    payments = sorted(
-        find_last_payments(user.id).values(), key=lambda payment: payment.created_at, reverse=True
-    )
+def load_directory(user: User, phones: list[str]) -> NumberDirectory:
+    """Load what describes `phones` and the user's saved numbers."""
+    payee_by_phone = {
+        payee.subscriber_no: payee
+        for payee in list_payees(user.id)
+        if payee.biller.is_operator and payee.subscriber_no
+    }
+    top_ups = find_last_payments(user.id, [(None, phone) for phone in {*phones, *payee_by_phone}])
     return NumberDirectory(
         own_phone=user.phone,
         operators=[biller for biller in list_billers() if biller.is_operator],
-        payee_by_phone={
-            payee.subscriber_no: payee
-            for payee in list_payees(user.id)
-            if payee.biller.is_operator and payee.subscriber_no
-        },
-        last_top_up_by_phone={
-            payment.destination: payment
-            for payment in payments
-            if payment.type == TransactionType.MOBILE and payment.destination
-        },
+        payee_by_phone=payee_by_phone,
+        last_top_up_by_phone={phone: top_up for (_, phone), top_up in top_ups.items() if phone},
     )
 
 
+def list_recent_phones(user_id: UUID) -> list[str]:
+    top_ups = select_recent_payments(user_id, TransactionType.MOBILE)
+    query = (
+        select(top_ups.c.destination)
+        .group_by(top_ups.c.destination)
+        .order_by(func.max(top_ups.c.created_at).desc())
+    )
+    return list(db.session.scalars(query.limit(MAX_RECENT_NUMBER_COUNT)))
+
+
 def get_mobile_number(user: User, phone: str) -> MobileNumber:
-    return load_directory(user).describe_number(phone)
+    return load_directory(user, [phone]).describe_number(phone)
 
 
 def list_mobile_numbers(user: User) -> list[MobileNumber]:
     """List the user's own number, the most recently topped up ones, then the other saved ones."""
-    directory = load_directory(user)
-    recent_phones = list(directory.last_top_up_by_phone)[:MAX_RECENT_NUMBER_COUNT]
-    phones = dict.fromkeys([user.phone, *recent_phones, *directory.payee_by_phone])
-    return [directory.describe_number(phone) for phone in phones if phone]
+    used_phones = list(filter(None, [user.phone, *list_recent_phones(user.id)]))
+    directory = load_directory(user, used_phones)
+    phones = dict.fromkeys([*used_phones, *directory.payee_by_phone])
+    return [directory.describe_number(phone) for phone in phones]

@@ -1,12 +1,17 @@
-"""Finding one transaction by its id or by its idempotency key."""
+"""Finding transactions by id, by idempotency key or by recency."""
 
 from collections.abc import Collection
 from uuid import UUID
 
+from sqlalchemy import Subquery, select
+
 from zumrud.database import db
 from zumrud.errors import NotFoundError
-from zumrud.transactions.models import Transaction, TransactionType
+from zumrud.transactions.models import Transaction, TransactionStatus, TransactionType
 from zumrud.transactions.service import find_by_idempotency_key
+
+# A list of recent recipients reads this many payments, however long the history is.
+RECENT_PAYMENT_COUNT = 500
 
 
 def get_user_transaction(user_id: UUID, transaction_id: UUID) -> Transaction:
@@ -36,3 +41,13 @@ def find_accepted_attempt(
     if attempt is None or attempt.refusal:
         return None
     return attempt if attempt.type in types and attempt.amount_minor == amount_minor else None
+
+
+def select_recent_payments(user_id: UUID, transaction_type: TransactionType) -> Subquery:
+    return (
+        select(Transaction.counterparty_user_id, Transaction.destination, Transaction.created_at)
+        .filter_by(user_id=user_id, type=transaction_type, status=TransactionStatus.COMPLETED)
+        .order_by(Transaction.created_at.desc())
+        .limit(RECENT_PAYMENT_COUNT)
+        .subquery()
+    )

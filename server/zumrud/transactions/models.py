@@ -93,6 +93,9 @@ class Transaction(Model):
             Index(None, "user_id", name, "created_at", "id", postgresql_where=f"{name} IS NOT NULL")
             for name in ("biller_id", "bonus_month", "partner_id")
         ),
+        Index(
+            None, "user_id", "destination", "created_at", postgresql_where="biller_id IS NOT NULL"
+        ),
         Index(None, "type", "created_at", postgresql_where="status = 'pending'"),
         Index(None, "original_id", postgresql_where="original_id IS NOT NULL"),
     )

@@ -2,15 +2,16 @@
 
 from uuid import UUID
 
-from sqlalchemy import bindparam, func, select
+from sqlalchemy import bindparam, func, literal_column, select
 
 from zumrud.cards.service import find_card_by_number
 from zumrud.database import db
 from zumrud.phone_numbers import mask_phone_number
 from zumrud.search import build_search_key
-from zumrud.transactions.models import Transaction, TransactionStatus, TransactionType
+from zumrud.transactions.lookups import select_recent_payments
+from zumrud.transactions.models import TransactionType
 from zumrud.transfers.errors import RecipientNotFoundError, SelfTransferError
-from zumrud.users.models import KycStatus, User
+from zumrud.users.models import NAME_WORDS_SQL, KycStatus, User
 
 MAX_SEARCH_RESULT_COUNT = 10
 RECENT_RECIPIENT_COUNT = 10
@@ -53,25 +54,22 @@ def search_recipients(sender: User, name: str) -> list[User]:
     words = build_search_key(name).split()
     if max(map(len, words), default=0) < MIN_SEARCH_KEY_LENGTH:
         return []
-    padded_key = " " + User.name_search_key
+    # A search key has only letters and digits, so no word can be a tsquery operator.
+    prefixes = func.to_tsquery("simple", " & ".join(f"{word}:*" for word in words))
     query = SELECT_RECIPIENTS.where(
         User.findable,
         User.id != sender.id,
-        *[padded_key.contains(f" {word}", autoescape=True) for word in words],
+        literal_column(NAME_WORDS_SQL).bool_op("@@")(prefixes),
     )
     ordered_query = query.order_by(User.name_search_key, User.id)
     return list(db.session.scalars(ordered_query.limit(MAX_SEARCH_RESULT_COUNT)))
 
 
 def list_recent_recipients(sender: User) -> list[User]:
+    transfers = select_recent_payments(sender.id, TransactionType.P2P_OUT)
     query = (
-        SELECT_RECIPIENTS.join(Transaction, Transaction.counterparty_user_id == User.id)
-        .where(
-            Transaction.user_id == sender.id,
-            Transaction.type == TransactionType.P2P_OUT,
-            Transaction.status == TransactionStatus.COMPLETED,
-        )
+        SELECT_RECIPIENTS.join(transfers, transfers.c.counterparty_user_id == User.id)
         .group_by(User.id)
-        .order_by(func.max(Transaction.created_at).desc())
+        .order_by(func.max(transfers.c.created_at).desc())
     )
     return list(db.session.scalars(query.limit(RECENT_RECIPIENT_COUNT)))

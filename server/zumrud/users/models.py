@@ -1,11 +1,15 @@
 from datetime import date, datetime
 from enum import StrEnum
 
+from sqlalchemy import Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from zumrud.crypto import EncryptedText
 from zumrud.database import CreationTime, Model, UuidPrimaryKey
 from zumrud.localization import Language
+
+# A query must repeat this expression exactly to use its index.
+NAME_WORDS_SQL = "to_tsvector('simple'::regconfig, name_search_key)"
 
 
 class DocumentType(StrEnum):
@@ -22,6 +26,14 @@ class KycStatus(StrEnum):
 
 class User(Model):
     __tablename__ = "users"
+    __table_args__ = (
+        Index(
+            "ix_users_name_words",
+            text(NAME_WORDS_SQL),
+            postgresql_using="gin",
+            postgresql_where="findable",
+        ),
+    )
 
     id: Mapped[UuidPrimaryKey]
     # E.164. Closure clears it, which frees the number.
