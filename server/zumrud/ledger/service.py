@@ -41,17 +41,16 @@ def get_account(user_id: UUID) -> Account:
     return db.session.scalars(query).one()
 
 
-def lock_accounts(*user_ids: UUID) -> list[LockedAccount]:
-    """Lock the users' accounts in id order, and return them in the order of `user_ids`."""
-    account_by_user_id = {
+def lock_accounts(*user_ids: UUID) -> dict[UUID, LockedAccount]:
+    """Lock the users' accounts in id order, and return them by user id. Unknown ids are skipped."""
+    return {
         row.user_id: LockedAccount(row.id, row.user_id, row.balance_minor, bool(row.closed_at))
         for row in db.session.execute(LOCK_ACCOUNTS, {"user_ids": user_ids})
     }
-    return [account_by_user_id[user_id] for user_id in user_ids]
 
 
 def lock_account(user_id: UUID) -> LockedAccount:
-    return lock_accounts(user_id)[0]
+    return lock_accounts(user_id)[user_id]
 
 
 def close_account(account: LockedAccount) -> None:

@@ -65,4 +65,4 @@ def write_posting(entry_rows: list[dict[str, object]], new_records: Iterable[Mod
         "entries": to_json(entry_rows).decode(),
         "account_ids": [row["account_id"] for row in entry_rows if row["account_id"]],
     }
-    db.session.execute(build_posting_statement(*rows_by_table), parameters)
+    db.session.connection().execute(build_posting_statement(*rows_by_table), parameters)

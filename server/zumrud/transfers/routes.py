@@ -18,7 +18,7 @@ from zumrud.transactions.models import Transaction, TransactionType
 from zumrud.transactions.schemas import TransactionSchema
 from zumrud.transfers import recipients, schemas, service
 from zumrud.transfers.payouts import settle_payout
-from zumrud.users.models import User
+from zumrud.transfers.recipients import Recipient
 
 # Each request that tells whose a number is has this limit, so that users cannot be enumerated.
 LOOKUP_RATE_LIMIT = "15/minute;100/day"
@@ -60,7 +60,7 @@ def get_transfer_limit() -> dict[str, Any]:
 @limiter.limit(LOOKUP_RATE_LIMIT, key_func=get_rate_limit_key)
 @blueprint.arguments(schemas.PhoneLookupSchema)
 @blueprint.response(200, schemas.RecipientSchema)
-def look_up_recipient(body: dict[str, str]) -> User:
+def look_up_recipient(body: dict[str, str]) -> Recipient:
     return recipients.get_recipient_by_phone(get_current_user(), body["phone"])
 
 
@@ -78,19 +78,19 @@ def look_up_cardholder(body: dict[str, str]) -> dict[str, str | None]:
 @limiter.limit("40/minute;400/day", key_func=get_rate_limit_key)
 @blueprint.arguments(schemas.RecipientSearchSchema, location="query")
 @blueprint.response(200, schemas.RecipientSchema(many=True))
-def search_recipients(query: dict[str, str]) -> list[User]:
+def search_recipients(query: dict[str, str]) -> list[Recipient]:
     return recipients.search_recipients(get_current_user(), query["name"])
 
 
 @blueprint.get("/recipients/recent")
 @blueprint.response(200, schemas.RecipientSchema(many=True))
-def list_recent_recipients() -> list[User]:
+def list_recent_recipients() -> list[Recipient]:
     return recipients.list_recent_recipients(get_current_user())
 
 
 @blueprint.get("/recipients/<uuid:recipient_id>")
 @blueprint.response(200, schemas.RecipientSchema)
-def get_recipient(recipient_id: UUID) -> User:
+def get_recipient(recipient_id: UUID) -> Recipient:
     return recipients.get_recipient(get_current_user(), recipient_id)
 
 

@@ -3,7 +3,7 @@
 from zumrud.debits.checks import check_balance, check_statuses
 from zumrud.transactions.models import Transaction, TransactionType
 from zumrud.transfers.errors import TransferLimitExceededError
-from zumrud.transfers.sender_state import SenderState
+from zumrud.transfers.parties import SenderState
 
 DAILY_LIMIT_MINOR = 500_000
 CARD_FEE_RATE_BP = 100

@@ -21,9 +21,9 @@ from zumrud.transactions.models import Transaction, TransactionStatus, Transacti
 from zumrud.transactions.service import commit_refusal, find_first_attempt, set_status
 from zumrud.transfers import messages, rules
 from zumrud.transfers.errors import RecipientNotFoundError
+from zumrud.transfers.parties import TRANSFER_TYPES, get_parties, get_sender_state
 from zumrud.transfers.payouts import submit_payout
-from zumrud.transfers.recipients import find_recipient_by_card, get_masked_phone, get_recipient
-from zumrud.transfers.sender_state import TRANSFER_TYPES, get_sender_state
+from zumrud.transfers.recipients import Recipient, find_recipient_by_card
 from zumrud.users.models import User
 
 
@@ -59,24 +59,56 @@ def matches_destination(transaction: Transaction, destination: UUID | CardChoice
 def send_transfer(sender: User, request: TransferRequest) -> Transaction:
     destination = request.destination
     if isinstance(destination, UUID):
-        recipient = get_recipient(sender, destination)
-        return transfer_to_user(sender, recipient, get_masked_phone(recipient), request)
+        return transfer_to_user(sender, destination, request)
     card = destination.details
     if card and (cardholder := find_recipient_by_card(sender, card.number)):
-        return transfer_to_user(sender, cardholder, mask_card_number(card.number), request)
+        return transfer_to_user(sender, cardholder.id, request, mask_card_number(card.number))
     return transfer_to_card(sender, destination, request)
 
 
 def transfer_to_user(
-    sender: User, recipient: User, masked_destination: str, request: TransferRequest
+    sender: User, recipient_id: UUID, request: TransferRequest, masked_pan: str | None = None
 ) -> Transaction:
+    accounts = lock_accounts(sender.id, recipient_id)
+    state, recipient, is_key_used = get_parties(sender, recipient_id, request.idempotency_key)
+    outgoing, incoming = build_transaction_pair(sender, recipient, request, masked_pan)
+    if is_key_used and (first_attempt := find_first_attempt(outgoing)):
+        return first_attempt
+    with commit_refusal(outgoing):
+        if accounts[recipient.id].is_closed:
+            raise RecipientNotFoundError
+        rules.check_transfer_allowed(state, outgoing, accounts[sender.id].balance_minor)
+
+    set_status(outgoing, TransactionStatus.COMPLETED)
+    set_status(incoming, TransactionStatus.COMPLETED)
+    notification = build_notification(
+        recipient.id,
+        messages.TRANSFER_RECEIVED,
+        incoming.id,
+        sender=sender.masked_name,
+        amount=Money(request.amount_minor),
+    )
+    post_entries(
+        Entry(outgoing.id, accounts[sender.id], -request.amount_minor),
+        Entry(incoming.id, accounts[recipient.id], request.amount_minor),
+        new_records=[outgoing, incoming, notification],
+    )
+    publish_change([sender.id, recipient.id], Topic.ACCOUNT, Topic.TRANSACTIONS)
+    push_notification(notification, recipient.language)
+    db.session.commit()
+    return outgoing
+
+
+def build_transaction_pair(
+    sender: User, recipient: Recipient, request: TransferRequest, masked_pan: str | None
+) -> tuple[Transaction, Transaction]:
     outgoing = Transaction(
         user_id=sender.id,
         type=TransactionType.P2P_OUT,
         amount_minor=request.amount_minor,
         counterparty=recipient.masked_name,
         counterparty_user_id=recipient.id,
-        destination=masked_destination,
+        destination=masked_pan or recipient.masked_phone,
         note=request.note,
         idempotency_key=request.idempotency_key,
     )
@@ -88,33 +120,7 @@ def transfer_to_user(
         counterparty_user_id=sender.id,
         note=request.note,
     )
-    notification = build_notification(
-        recipient.id,
-        messages.TRANSFER_RECEIVED,
-        incoming.id,
-        sender=sender.masked_name,
-        amount=Money(request.amount_minor),
-    )
-
-    sender_account, recipient_account = lock_accounts(sender.id, recipient.id)
-    state = get_sender_state(sender.id, request.idempotency_key)
-    if state.is_key_used and (first_attempt := find_first_attempt(outgoing)):
-        return first_attempt
-    with commit_refusal(outgoing):
-        if recipient_account.is_closed:
-            raise RecipientNotFoundError
-        rules.check_transfer_allowed(state, outgoing, sender_account.balance_minor)
-    set_status(outgoing, TransactionStatus.COMPLETED)
-    set_status(incoming, TransactionStatus.COMPLETED)
-    post_entries(
-        Entry(outgoing.id, sender_account, -request.amount_minor),
-        Entry(incoming.id, recipient_account, request.amount_minor),
-        new_records=[outgoing, incoming, notification],
-    )
-    publish_change([sender.id, recipient.id], Topic.ACCOUNT, Topic.TRANSACTIONS)
-    push_notification(notification, recipient.language)
-    db.session.commit()
-    return outgoing
+    return outgoing, incoming
 
 
 def transfer_to_card(sender: User, choice: CardChoice, request: TransferRequest) -> Transaction:

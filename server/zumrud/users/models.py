@@ -24,6 +24,11 @@ class KycStatus(StrEnum):
     REJECTED = "rejected"
 
 
+def mask_name(first_name: str | None, last_name: str | None) -> str:
+    """Return the name that other users see: Aysel M."""
+    return f"{first_name} {last_name[0]}." if last_name else ""
+
+
 class User(Model):
     __tablename__ = "users"
     __table_args__ = (
@@ -70,8 +75,7 @@ class User(Model):
 
     @property
     def masked_name(self) -> str:
-        """The name that other users see: Aysel M."""
-        return f"{self.first_name} {self.last_name[0]}." if self.last_name else ""
+        return mask_name(self.first_name, self.last_name)
 
     @property
     def has_passcode(self) -> bool:
