@@ -34,6 +34,34 @@ test('goes offline when the server fails', async ({ phone, sandbox }) => {
   await phone.capture('payments-offline');
 });
 
+test('shows partners after a cold start with the server unreachable', async ({
+  phone,
+  sandbox,
+}) => {
+  await phone.openTab('Bonuses');
+  await waitForStoredText(phone, 'Samovar Çay Evi');
+  await waitForStoredText(phone, 'cashback_cap_minor');
+  await sandbox.run('set_fault', { target: 'api', mode: 'server_error' });
+
+  await phone.restart();
+  await phone.expectText(/Balance as of/);
+  await phone.openTab('Bonuses');
+  await phone.tap('See all');
+
+  await phone.expectText('You’re offline. This list is from');
+  await expect(phone.getButton(/^Samovar Çay Evi/)).toBeVisible();
+});
+
+test('stores the partner catalog apart from the account', async ({ phone }) => {
+  await phone.openTab('Bonuses');
+  await waitForStoredText(phone, 'Samovar Çay Evi');
+  await waitForStoredText(phone, 'recent_transactions');
+
+  const entries = await phone.page.evaluate(() => Object.values(localStorage));
+
+  expect(entries.find((entry) => entry.includes('Samovar'))).not.toContain('recent_transactions');
+});
+
 test('shows a receipt after a cold start with the server unreachable', async ({
   phone,
   sandbox,

@@ -1,7 +1,7 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { api, readData } from './api';
-import { PERSISTED } from './queryClient';
+import { PERSISTED, PERSISTED_CATALOG } from './queryClient';
 
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
@@ -23,7 +23,7 @@ export function usePartnerCatalog() {
     queryFn: ({ client, queryKey }) => readData(requestCatalog(client.getQueryData(queryKey))),
     // The ETag already tells whether the catalog changed.
     structuralSharing: false,
-    ...PERSISTED,
+    ...PERSISTED_CATALOG,
   });
 }
 
