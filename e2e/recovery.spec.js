@@ -78,3 +78,25 @@ test('asks another phone for a selfie before the first passcode', async ({ phone
 
   await phone.expectText('Your card is ready');
 });
+
+test('opens Home on Retry after the response to the new passcode is lost', async ({
+  phone,
+  sandbox,
+}) => {
+  const cardholder = await launchAtRecovery(phone);
+  await sandbox.run('hold_identity_checks', { phone: cardholder.phone, is_held: false });
+  await addPhoto(phone, 'Take selfie');
+  await phone.tap('Create a new passcode');
+  await sandbox.run('set_fault', {
+    target: 'api',
+    mode: 'timeout_after_success',
+    path_contains: 'POST /recovery/passcode',
+  });
+  await createPasscode(phone, NEW_PASSCODE);
+  await expect(phone.getButton('Retry')).toBeVisible();
+  await sandbox.run('clear_faults');
+
+  await phone.tap('Retry');
+
+  await expectHome(phone);
+});
