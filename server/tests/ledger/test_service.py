@@ -10,6 +10,7 @@ from zumrud.ledger.models import Account, LedgerEntry, SystemAccount
 from zumrud.ledger.service import Entry, get_account, lock_account, post_entries
 from zumrud.reconciliation.service import find_violations
 from zumrud.transactions.models import Transaction, TransactionStatus, TransactionType
+from zumrud.users.models import User
 
 
 def build_topup(cardholder, amount_minor, **values):
@@ -83,3 +84,8 @@ def test_new_record_is_stored_with_the_same_values(note):
     )
 
     assert list_column_values(db.session.get(Transaction, topup.id)) == list_column_values(topup)
+
+
+def test_new_record_with_an_encrypted_column_is_rejected():
+    with pytest.raises(ValueError, match=r"users\.doc_number"):
+        post_entries(new_records=[User(doc_number="AA1234567")])

@@ -126,3 +126,10 @@ def test_payment_to_the_same_number_at_another_biller_is_not_the_last_payment(ca
     payee = save_payee(cardholder, biller_id="azeriqaz", subscriber_no="1020304050").json
 
     assert (payment["status"], payee["last_paid_at"]) == ("completed", None)
+
+
+def test_donation_has_its_last_payment(cardholder):
+    donation = {"biller_id": "isti-ocaq", "subscriber_no": None}
+    pay_bill(cardholder, 1_000, **donation)
+
+    assert save_payee(cardholder, **donation).json["last_amount_minor"] == 1_000

@@ -4,7 +4,7 @@ from collections.abc import Iterable
 from functools import cache
 
 from pydantic_core import to_json
-from sqlalchemy import TextClause, Uuid, bindparam, select, text
+from sqlalchemy import TextClause, TypeDecorator, Uuid, bindparam, select, text
 
 from zumrud.database import Model, db
 from zumrud.ledger.models import Account
@@ -44,9 +44,17 @@ POST_ENTRIES = """
 """
 
 
+def build_row_insert(table_name: str) -> str:
+    for column in Model.metadata.tables[table_name].columns:
+        # A JSON row would skip the type's conversion, such as encryption.
+        if isinstance(column.type, TypeDecorator):
+            raise ValueError(f"new_records cannot store {column}, whose type converts its values")
+    return INSERT_ROWS.format(table=table_name)
+
+
 @cache
 def build_posting_statement(*table_names: str) -> TextClause:
-    row_inserts = "".join(INSERT_ROWS.format(table=name) for name in table_names)
+    row_inserts = "".join(build_row_insert(name) for name in table_names)
     statement = text(POST_ENTRIES.format(row_inserts=row_inserts))
     return statement.bindparams(bindparam("account_ids", type_=Uuid, expanding=True))
 

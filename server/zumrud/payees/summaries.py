@@ -3,40 +3,13 @@
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Text, bindparam, case, func, select
+from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import distinct_on
 
 from zumrud.database import db
+from zumrud.payees.last_payments import SubscriberKey, find_last_payments
 from zumrud.payees.models import AutopayRun, Payee
-from zumrud.transactions.models import Transaction, TransactionStatus, TransactionType
-
-# The biller id and the subscriber number. A mobile number has no biller id, since it is portable.
-SubscriberKey = tuple[str | None, str | None]
-
-subscribers = (
-    func.unnest(bindparam("biller_ids", type_=ARRAY(Text)), bindparam("numbers", type_=ARRAY(Text)))
-    .table_valued("biller_id", "number")
-    .render_derived()
-)
-key_biller_id = case((Transaction.type == TransactionType.BILL, Transaction.biller_id))
-# One index lookup per subscriber, however long the history is.
-last_payment_id = (
-    select(Transaction.id)
-    .where(
-        Transaction.user_id == bindparam("user_id"),
-        Transaction.destination == subscribers.c.number,
-        Transaction.biller_id.is_not(None),
-        key_biller_id.is_not_distinct_from(subscribers.c.biller_id),
-        Transaction.status == TransactionStatus.COMPLETED,
-    )
-    .order_by(Transaction.created_at.desc())
-    .limit(1)
-    .correlate(subscribers)
-    .scalar_subquery()
-)
-SELECT_LAST_PAYMENTS = select(subscribers.c.biller_id, Transaction).join_from(
-    subscribers, Transaction, Transaction.id == last_payment_id
-)
+from zumrud.transactions.models import Transaction
 
 
 @dataclass(frozen=True)
@@ -63,19 +36,6 @@ def summarize_payee(payee: Payee) -> PayeeSummary:
 
 def get_subscriber_key(payee: Payee) -> SubscriberKey:
     return (None if payee.biller.is_operator else payee.biller_id, payee.subscriber_no)
-
-
-def find_last_payments(
-    user_id: UUID, keys: list[SubscriberKey]
-) -> dict[SubscriberKey, Transaction]:
-    """Return the user's newest completed payment to each of `keys` that has one."""
-    parameters = {
-        "user_id": user_id,
-        "biller_ids": [biller_id for biller_id, _ in keys],
-        "numbers": [number for _, number in keys],
-    }
-    rows = db.session.execute(SELECT_LAST_PAYMENTS, parameters)
-    return {(biller_id, payment.destination): payment for biller_id, payment in rows}
 
 
 def find_last_runs(payees: list[Payee]) -> dict[UUID, AutopayRun]:

@@ -8,9 +8,9 @@ from sqlalchemy import func, select
 from zumrud.billers.models import Biller
 from zumrud.billers.service import list_billers
 from zumrud.database import db
+from zumrud.payees.last_payments import find_last_payments
 from zumrud.payees.models import Payee
 from zumrud.payees.service import list_payees
-from zumrud.payees.summaries import find_last_payments
 from zumrud.transactions.lookups import select_recent_payments
 from zumrud.transactions.models import Transaction, TransactionType
 from zumrud.users.models import User

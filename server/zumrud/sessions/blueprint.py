@@ -69,7 +69,7 @@ class ApiBlueprint(Blueprint):  # type: ignore[misc]
         self.after_request(forbid_caching)
 
     def arguments(self, schema: type[Schema], **options: Any) -> Any:
-        # Given the class, webargs would copy every field for each request.
+        # All requests share one instance. Given the class, webargs would build one for each.
         return super().arguments(schema(), **options)
 
     def route(

@@ -20,6 +20,7 @@ from zumrud.users.models import KycStatus, User
 
 TRANSFER_TYPES = (TransactionType.P2P_OUT, TransactionType.CARD_TRANSFER)
 
+# The columns are those of SenderState, in order. SELECT_PARTIES adds a flag and a Recipient.
 SELECT_SENDER_STATE = SELECT_STATUSES.add_columns(
     build_amount_sum(*TRANSFER_TYPES).scalar_subquery()
 )

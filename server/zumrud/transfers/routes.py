@@ -38,6 +38,7 @@ def create_transfer(transfer: service.TransferRequest) -> Transaction:
 
 @limiter.limit(LOOKUP_RATE_LIMIT, key_func=get_rate_limit_key)
 def create_typed_card_transfer(transfer: service.TransferRequest) -> Transaction:
+    """The same use case, under the lookup limit: the result names a Zumrud card's holder."""
     return service.create_transfer(get_current_session(), transfer)
 
 
