@@ -10,7 +10,10 @@ function renderSection(routes) {
   renderWithProviders(<SavedCardsSection />);
 }
 
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+async function pressButton(name) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
+}
 
 test('says how to save a card when there is none', async () => {
   renderSection({ 'GET /saved-cards': [] });
