@@ -256,3 +256,16 @@ test('repeats a top-up from its receipt', async ({ phone, sandbox }) => {
   await expect(phone.getField('Mobile number')).toHaveValue('77 555 01 91');
   await expect(phone.getByRole('radio', '3 ₼')).toBeChecked();
 });
+
+test('disables the passcode pad of an open payment while offline', async ({ phone, sandbox }) => {
+  await phone.signIn(await sandbox.createCardholder({ balance_minor: 5000 }));
+  await startMobileTopUp(phone, '3');
+  await phone.tap('Continue');
+  await phone.tap(/^Pay /);
+  const digitKey = phone.getByRole('dialog').getByRole('button', { name: '4', exact: true });
+  await expect(digitKey).toBeEnabled();
+
+  await phone.setOffline(true);
+
+  await expect(digitKey).toBeDisabled();
+});

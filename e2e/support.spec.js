@@ -103,6 +103,18 @@ test('asks before leaving a chat with unsent text', async ({ phone, sandbox }) =
   await phone.capture('support-list-empty');
 });
 
+test('keeps unsent text when a push opens another screen', async ({ phone, sandbox }) => {
+  const cardholder = await startChat(phone, sandbox);
+  await phone.getField('Message').fill('Where is my cashback?');
+  await sandbox.run('pay_cash_in', { phone: cardholder.phone, amount_minor: 2000 });
+
+  await phone.page.getByTestId('toast').click();
+  await phone.expectText('Completed');
+  await phone.tap('Back');
+
+  await expect(phone.getField('Message')).toHaveValue('Where is my cashback?');
+});
+
 test('shows markup as text in the app and in the console', async ({ phone, sandbox }) => {
   const userText = '<b>bold</b> {{text}} $t(title) <img src=x>';
   const agentText = '<i>italic</i> &amp; <h1>large</h1>';

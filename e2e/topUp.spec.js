@@ -118,6 +118,24 @@ test('cancels a top-up during 3-D Secure', async ({ phone, sandbox }) => {
   await phone.expectText('you cancelled it');
 });
 
+test('disables Cancel top-up while offline', async ({ phone, sandbox }) => {
+  await openChallenge(phone, await sandbox.createCardholder());
+
+  await phone.setOffline(true);
+
+  await expect(phone.getButton('Cancel top-up')).toBeDisabled();
+});
+
+test('keeps a typed card after a look at the terminals', async ({ phone, sandbox }) => {
+  await phone.signIn(await sandbox.createCardholder());
+  await selectNewCard(phone);
+
+  await phone.openTab('At a terminal');
+  await phone.openTab('From card');
+
+  await phone.expectText(/•••• 1111/);
+});
+
 test('resumes 3-D Secure after a restart', async ({ phone, sandbox }) => {
   await openChallenge(phone, await sandbox.createCardholder());
   await phone.restart();
